@@ -1,0 +1,61 @@
+import type { Content } from './content';
+import type { CountryCode } from './country';
+import type { DataSource } from './data-source';
+import type { CountedDistrict } from './district';
+import type { HelpType } from './help-type';
+import type { Provider } from './provider';
+
+export type Country = {
+  code: CountryCode;
+  datasetVersion: string;
+  /** The date of the newest source. */
+  dataDate: string;
+  sources: DataSource[];
+  providerCount: number;
+  providerCounts: Record<HelpType, number>;
+};
+
+export type DistrictSummary = CountedDistrict & {
+  searchKey: string;
+  population: number;
+  /** Distinct providers in the districts that `selectNearbyArea` returns. */
+  nearbyCounts: Record<HelpType, number>;
+};
+
+/** A provider as one district lists it. */
+export type Listing = {
+  /** Its sites in this district come first, and give it its name, address and town. */
+  provider: Provider;
+  /** The town, with the street where another row of a shared help type would look the same. */
+  locationText: string;
+  /** True where the street does not tell such rows apart either. */
+  isRegistryIdShown: boolean;
+  searchKey: string;
+};
+
+/** Parallel arrays, most populous first: Hermes loads them several times faster than objects. */
+export type MunicipalityTable = { names: string[]; districtIds: string[]; searchKeys: string[] };
+
+export type Directory = {
+  country: Country;
+  /** Sorted by region, then by name. */
+  districts: DistrictSummary[];
+  /** Every district's listings, sorted by name. */
+  listingsByDistrictId: Record<string, Listing[]>;
+  /** One district that lists the provider. */
+  districtIdByProviderId: Record<string, string>;
+  municipalities: MunicipalityTable;
+  districtIdsByPostalCode: Record<string, string[]>;
+};
+
+/**
+ * Everything that ships with the app. In a built dataset, each property of a `Directory` or of the content,
+ * and each district's listings, is a getter that loads its module on first access: read only what is needed,
+ * and never spread or serialise these objects.
+ */
+export type Dataset = {
+  /** True where the providers are invented. */
+  isSample: boolean;
+  directories: Record<CountryCode, Directory>;
+  content: Content;
+};
