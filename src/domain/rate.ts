@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+import type { CountryCode } from './country';
+import { formatMoney, formatNumber } from './money';
+
 const DateSchema = v.pipe(v.string(), v.isoDate());
 
 /** One dated amount that articles and calculators share. */
@@ -20,3 +23,14 @@ export const RateTableSchema = v.strictObject({
   rates: v.record(v.string(), RateSchema),
 });
 export type RateTable = v.InferOutput<typeof RateTableSchema>;
+
+export function formatRate({ value, unit }: Rate, countryCode: CountryCode): string {
+  switch (unit) {
+    case 'currency':
+      return formatMoney(value, countryCode);
+    case 'percent':
+      return `${formatNumber(value)}\u00a0%`;
+    case 'number':
+      return formatNumber(value);
+  }
+}

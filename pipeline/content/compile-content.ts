@@ -1,0 +1,86 @@
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import * as v from 'valibot';
+
+import { type Article, ARTICLE_TOPICS } from '@/domain/article';
+import type { Content, CountryContent } from '@/domain/content';
+import type { CountryCode } from '@/domain/country';
+import { type Helpline, HelplineSchema } from '@/domain/helpline';
+import { type LocalizedText, type QuizQuestion, QuizQuestionSchema } from '@/domain/quiz-question';
+import { RateTableSchema } from '@/domain/rate';
+
+import type { CountryContext } from './article-context';
+import { compileArticle } from './compile-article';
+import { readYamlFile } from './parse-yaml';
+import { insertNoBreakSpaces } from './typography';
+
+const DEFAULT_CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
+
+function readYamlList<Item extends { id: string }>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+  filePath: string,
+): Item[] {
+  const listSchema = v.pipe(
+    v.array(itemSchema),
+    v.checkItems(
+      (item, index, items) => items.findIndex(({ id }) => id === item.id) === index,
+      (issue) => `Duplicate id "${issue.input.id}"`,
+    ),
+  );
+  return readYamlFile(listSchema, filePath);
+}
+
+function compileHelplines(filePath: string): Helpline[] {
+  return readYamlList(HelplineSchema, filePath)
+    .map((helpline) => ({
+      ...helpline,
+      description: insertNoBreakSpaces(helpline.description),
+      hours: helpline.hours && insertNoBreakSpaces(helpline.hours),
+    }))
+    .sort((first, second) => Number(second.isAlwaysOpen) - Number(first.isAlwaysOpen));
+}
+
+function compileArticles(directory: string, country: Omit<CountryContext, 'articleIds'>): Article[] {
+  const articleIds = (existsSync(directory) ? readdirSync(directory) : [])
+    .filter((fileName) => fileName.endsWith('.md'))
+    .map((fileName) => path.basename(fileName, '.md'))
+    .sort();
+
+  const articles = articleIds
+    .map((articleId) => path.join(directory, `${articleId}.md`))
+    .map((filePath) => compileArticle(readFileSync(filePath, 'utf8'), filePath, { ...country, articleIds }))
+    .sort((first, second) => first.order - second.order)
+    .map(({ article }) => article);
+  return ARTICLE_TOPICS.flatMap((topic) => articles.filter((article) => article.topic === topic));
+}
+
+function compileCountry(contentDirectory: string, countryCode: CountryCode): CountryContent {
+  const directory = path.join(contentDirectory, countryCode.toLowerCase());
+  const rateTable = readYamlFile(RateTableSchema, path.join(directory, 'rates.yaml'));
+  const helplines = compileHelplines(path.join(directory, 'helplines.yaml'));
+  const helplineIds = helplines.map((helpline) => helpline.id);
+  const articles = compileArticles(path.join(directory, 'articles'), { countryCode, rateTable, helplineIds });
+  return { articles, helplines, rateTable };
+}
+
+function compileLocalizedText({ cs, sk }: LocalizedText): LocalizedText {
+  return { cs: insertNoBreakSpaces(cs), sk: insertNoBreakSpaces(sk) };
+}
+
+function compileQuizQuestions(filePath: string): QuizQuestion[] {
+  return readYamlList(QuizQuestionSchema, filePath)
+    .map((question) => ({
+      ...question,
+      text: compileLocalizedText(question.text),
+      reason: compileLocalizedText(question.reason),
+    }))
+    .sort((first, second) => first.order - second.order);
+}
+
+/** Throws a ContentError with the file and line of the first fault. */
+export function compileContent(contentDirectory = DEFAULT_CONTENT_DIRECTORY): Content {
+  return {
+    countries: { CZ: compileCountry(contentDirectory, 'CZ'), SK: compileCountry(contentDirectory, 'SK') },
+    quizQuestions: compileQuizQuestions(path.join(contentDirectory, 'self-test.yaml')),
+  };
+}

@@ -1,0 +1,67 @@
+import type { TextSpan } from '@/domain/article';
+import { formatRate } from '@/domain/rate';
+
+import { type ArticleContext, createLineContext } from './article-context';
+import { ContentError } from './content-error';
+import type { MarkdownNode } from './markdown-tree';
+import { insertNoBreakSpaces } from './typography';
+
+const RATE_PLACEHOLDER = /\{\{(.*?)\}\}/g;
+const LITERAL_AMOUNT =
+  /\d[\d\s.,–-]*(?:tis(?:\.|íc\p{L}*)\s)?(?:Kč|CZK|kor[uú]n|€|eur[oaá]?(?!\p{L}))|€\s?\d+/iu;
+const UNPARSED_MARKUP = /\*\*|[{}[\]|]/;
+
+/** Replaces rate placeholders with their values. */
+export function compileText(source: string, context: ArticleContext): string {
+  const { location, rateTable, countryCode } = context;
+  const literalAmount = LITERAL_AMOUNT.exec(source);
+  if (literalAmount) {
+    throw new ContentError(location, `Literal amount "${literalAmount[0]}". Use a {{key}} from rates.yaml`);
+  }
+
+  const text = source.replace(RATE_PLACEHOLDER, (_, key: string) => {
+    const rate = Object.hasOwn(rateTable.rates, key) ? rateTable.rates[key] : undefined;
+    if (!rate) throw new ContentError(location, `Unknown rate "${key}"`);
+    return formatRate(rate, countryCode);
+  });
+
+  const markup = UNPARSED_MARKUP.exec(text);
+  if (markup) throw new ContentError(location, `Unsupported markup "${markup[0]}" in "${source}"`);
+  return insertNoBreakSpaces(text);
+}
+
+function compileInlineNode(node: MarkdownNode, context: ArticleContext): TextSpan[] {
+  const lineContext = createLineContext(context, node.lineNumber);
+  switch (node.type) {
+    case 'text':
+      return [{ text: compileText(node.token.content, lineContext), isStrong: false }];
+    case 'softbreak':
+      return [{ text: ' ', isStrong: false }];
+    case 'strong':
+      return compileSpans(node.children, context).map((span) => ({ ...span, isStrong: true }));
+    default:
+      throw new ContentError(lineContext.location, `Unsupported inline construct "${node.type}"`);
+  }
+}
+
+export function compileSpans(nodes: MarkdownNode[], context: ArticleContext): TextSpan[] {
+  const mergedSpans: TextSpan[] = [];
+  for (const span of nodes.flatMap((node) => compileInlineNode(node, context))) {
+    const previousSpan = mergedSpans.at(-1);
+    if (previousSpan?.isStrong === span.isStrong) {
+      previousSpan.text = insertNoBreakSpaces(previousSpan.text + span.text);
+    } else {
+      mergedSpans.push(span);
+    }
+  }
+  return mergedSpans;
+}
+
+export function joinSpans(spans: TextSpan[]): string {
+  return spans.map((span) => span.text).join('');
+}
+
+/** For headings, link labels and checklist items, which the app draws in one weight. */
+export function compilePlainText(nodes: MarkdownNode[], context: ArticleContext): string {
+  return joinSpans(compileSpans(nodes, context)).trim();
+}
