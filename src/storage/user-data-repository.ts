@@ -1,0 +1,73 @@
+import type { KeyValueStorage } from '@/device/key-value-storage';
+import type { UserData } from '@/domain/user-data';
+
+import { isWithinByteLimit } from './json-text';
+import { type ParsedRecords, parseRecords } from './parse-records';
+import {
+  isRecordKey,
+  KEY_PREFIX,
+  MAX_RECORD_BYTES,
+  QUARANTINE_KEY_PREFIX,
+  serializeRecord,
+  type StorageEntry,
+} from './records';
+
+/** The only caller of the key-value storage. Each method rejects when the storage does. */
+export type UserDataRepository = {
+  readRecords: () => Promise<ParsedRecords>;
+  /** Makes the records under `keys` match `userData`, removing those that it lacks. */
+  writeRecords: (keys: string[], userData: UserData) => Promise<void>;
+  deleteAllRecords: () => Promise<void>;
+};
+
+export function createUserDataRepository(storage: KeyValueStorage): UserDataRepository {
+  let pendingQuarantineEntries: StorageEntry[] = [];
+
+  async function readRecords(): Promise<ParsedRecords> {
+    const keys = await storage.getAllKeys();
+    const recordKeys = keys.filter(isRecordKey);
+    const result = parseRecords(recordKeys.length > 0 ? await storage.multiGet(recordKeys) : []);
+    if (result.status === 'newer_version') return result;
+
+    const quarantinedCount = keys.filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX)).length;
+    pendingQuarantineEntries = result.invalidEntries.map(([key, text], index) => [
+      `${QUARANTINE_KEY_PREFIX}${quarantinedCount + index}/${key.slice(KEY_PREFIX.length)}`,
+      text,
+    ]);
+    return result;
+  }
+
+  async function writeRecords(keys: string[], userData: UserData): Promise<void> {
+    // An invalid record may be replaced or removed only once its text is stored elsewhere.
+    if (pendingQuarantineEntries.length > 0) {
+      await storage.multiSet(pendingQuarantineEntries);
+      pendingQuarantineEntries = [];
+    }
+
+    const entries: StorageEntry[] = [];
+    const removedKeys: string[] = [];
+    const oversizedKeys: string[] = [];
+    for (const key of keys) {
+      const text = serializeRecord(key, userData);
+      if (text === null) removedKeys.push(key);
+      else if (isWithinByteLimit(text, MAX_RECORD_BYTES)) entries.push([key, text]);
+      else oversizedKeys.push(key);
+    }
+
+    // Removals come first, because they free space on a full disk.
+    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+    if (entries.length > 0) await storage.multiSet(entries);
+    if (oversizedKeys.length > 0) {
+      throw new Error(`Records exceed ${MAX_RECORD_BYTES} bytes: ${oversizedKeys.join(', ')}`);
+    }
+  }
+
+  async function deleteAllRecords(): Promise<void> {
+    const keys = await storage.getAllKeys();
+    const appKeys = keys.filter((key) => key.startsWith(KEY_PREFIX));
+    if (appKeys.length > 0) await storage.multiRemove(appKeys);
+    pendingQuarantineEntries = [];
+  }
+
+  return { readRecords, writeRecords, deleteAllRecords };
+}
