@@ -198,6 +198,13 @@ rates:
     validFrom: '2026-12-31'
     source: 'Zákon 448/2008 Z. z., § 110bj; zákon 577/2004 Z. z., § 44a'
 
+  # Lowest value of a period of informal care for the pension, as a share of the average wage of two years earlier.
+  pensionInsurance.averageWageShare:
+    value: 60
+    unit: percent
+    validFrom: '2026-01-01'
+    source: 'Zákon 461/2003 Z. z., § 61 ods. 2'
+
   # Highest yearly assessment base at which the state pays a carer's health insurance.
   healthInsurance.yearlyIncomeLimit:
     value: 4428.3
