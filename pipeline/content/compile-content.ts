@@ -1,8 +1,8 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
-import { type Article, ARTICLE_TOPICS } from '@/domain/article';
+import { type Article, ARTICLE_TOPICS, REQUIRED_ARTICLE_IDS } from '@/domain/article';
 import type { Content, CountryContent } from '@/domain/content';
 import type { CountryCode } from '@/domain/country';
 import { type Helpline, HelplineSchema } from '@/domain/helpline';
@@ -11,6 +11,7 @@ import { RateTableSchema } from '@/domain/rate';
 
 import type { CountryContext } from './article-context';
 import { compileArticle } from './compile-article';
+import { ContentError } from './content-error';
 import { readYamlFile } from './parse-yaml';
 import { insertNoBreakSpaces } from './typography';
 
@@ -41,10 +42,16 @@ function compileHelplines(filePath: string): Helpline[] {
 }
 
 function compileArticles(directory: string, country: Omit<CountryContext, 'articleIds'>): Article[] {
-  const articleIds = (existsSync(directory) ? readdirSync(directory) : [])
+  const articleIds = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.md'))
     .map((fileName) => path.basename(fileName, '.md'))
     .sort();
+
+  const missingId = REQUIRED_ARTICLE_IDS.find((articleId) => !articleIds.includes(articleId));
+  if (missingId) {
+    const filePath = path.join(directory, `${missingId}.md`);
+    throw new ContentError({ filePath, lineNumber: 1 }, `Missing required article "${missingId}"`);
+  }
 
   const articles = articleIds
     .map((articleId) => path.join(directory, `${articleId}.md`))

@@ -2,7 +2,7 @@ import type { TextSpan } from '@/domain/article';
 import { formatRate } from '@/domain/rate';
 
 import { type ArticleContext, createLineContext } from './article-context';
-import { ContentError } from './content-error';
+import { ContentError, type SourceLocation } from './content-error';
 import type { MarkdownNode } from './markdown-tree';
 import { insertNoBreakSpaces } from './typography';
 
@@ -11,13 +11,22 @@ const LITERAL_AMOUNT =
   /\d[\d\s.,–-]*(?:tis(?:\.|íc\p{L}*)\s)?(?:Kč|CZK|kor[uú]n|€|eur[oaá]?(?!\p{L}))|€\s?\d+/iu;
 const UNPARSED_MARKUP = /\*\*|[{}[\]|]/;
 
-/** Replaces rate placeholders with their values. */
-export function compileText(source: string, context: ArticleContext): string {
-  const { location, rateTable, countryCode } = context;
+function rejectLiteralAmount(source: string, location: SourceLocation): void {
   const literalAmount = LITERAL_AMOUNT.exec(source);
   if (literalAmount) {
     throw new ContentError(location, `Literal amount "${literalAmount[0]}". Use a {{key}} from rates.yaml`);
   }
+}
+
+function getSourceText(node: MarkdownNode): string {
+  if (node.type === 'softbreak') return ' ';
+  return node.token.content + node.children.map(getSourceText).join('');
+}
+
+/** Replaces rate placeholders with their values. */
+export function compileText(source: string, context: ArticleContext): string {
+  const { location, rateTable, countryCode } = context;
+  rejectLiteralAmount(source, location);
 
   const text = source.replace(RATE_PLACEHOLDER, (_, key: string) => {
     const rate = Object.hasOwn(rateTable.rates, key) ? rateTable.rates[key] : undefined;
@@ -54,6 +63,9 @@ export function compileSpans(nodes: MarkdownNode[], context: ArticleContext): Te
       mergedSpans.push(span);
     }
   }
+  // An amount can cross a node boundary, as in `**900** Kč`.
+  const { location } = createLineContext(context, nodes[0]?.lineNumber ?? context.location.lineNumber);
+  rejectLiteralAmount(nodes.map(getSourceText).join(''), location);
   return mergedSpans;
 }
 

@@ -26,18 +26,24 @@ function loadDocument(source: string, filePath: string): YamlDocument {
   }
 }
 
-/** Returns the line of the invalid key, or of its parent where the key is missing. */
-function findIssueLineNumber(issue: v.GenericIssue, source: string, document: YamlDocument): number {
-  const pathItem = issue.path?.at(-1);
-  if (!pathItem) return 1;
+function getValueAtPath(root: unknown, path: readonly v.IssuePathItem[]): unknown {
+  return path.reduce<unknown>((parent, { key }) => Reflect.get(Object(parent), String(key)), root);
+}
 
-  const parentLineIndex = document.lineIndexes.get(pathItem.input) ?? 0;
-  if (pathItem.type === 'array') return (document.lineIndexes.get(pathItem.value) ?? parentLineIndex) + 1;
-  if (pathItem.value === undefined) return parentLineIndex + 1;
+/** Returns the line of the invalid key or item, or of its parent where the key is missing. */
+function findIssueLineNumber(issue: v.GenericIssue, source: string, document: YamlDocument): number {
+  const path = issue.path ?? [];
+  const lastItem = path.at(-1);
+  if (!lastItem) return 1;
+
+  const value = getValueAtPath(document.value, path);
+  const parentLineIndex = document.lineIndexes.get(getValueAtPath(document.value, path.slice(0, -1))) ?? 0;
+  if (value === undefined) return parentLineIndex + 1;
+  if (lastItem.type === 'array') return (document.lineIndexes.get(value) ?? parentLineIndex) + 1;
 
   const keyLineIndex = source
     .split('\n')
-    .findIndex((line, index) => index >= parentLineIndex && line.includes(`${String(pathItem.key)}:`));
+    .findIndex((line, index) => index >= parentLineIndex && line.includes(`${String(lastItem.key)}:`));
   return Math.max(keyLineIndex, parentLineIndex) + 1;
 }
 
