@@ -1,0 +1,40 @@
+import type { Provider } from '@/domain/provider';
+
+import { applyCorrections } from './corrections/apply-corrections';
+import type { Correction } from './corrections/read-corrections';
+import { type Format, importFile } from './importers/import-file';
+import type { ImportContext, ImportResult } from './importers/importer';
+import { InputError } from './input-error';
+import { normalizeProviders } from './normalizers/normalize-providers';
+import { formatProblem, type Problem } from './problem';
+
+const MAX_QUOTED_PROBLEM_COUNT = 10;
+
+export type ImportOptions = ImportContext & { format: Format; sourceId: string; corrections?: Correction[] };
+
+export type ImportedProviders = Omit<ImportResult, 'records'> & {
+  providers: Provider[];
+  /** Also the ids that were hidden or left out. */
+  publishedIds: Set<string>;
+  correctionProblems: Problem[];
+};
+
+/** Reads, corrects and normalises one source file. A file of which no row is usable is refused. */
+export async function importProviders(filePath: string, options: ImportOptions): Promise<ImportedProviders> {
+  const { records, ...imported } = await importFile(filePath, options.format, options);
+  const corrected = applyCorrections(records, options.corrections ?? []);
+  const normalized = normalizeProviders(corrected.records, options.sourceId, options);
+  const problems = [...imported.problems, ...normalized.problems];
+
+  if (corrected.records.length > 0 && normalized.providers.length === 0) {
+    const problemLines = problems.slice(0, MAX_QUOTED_PROBLEM_COUNT).map(formatProblem);
+    throw new InputError([`${filePath} has no usable row.`, ...problemLines].join('\n'));
+  }
+  return {
+    ...imported,
+    problems,
+    providers: normalized.providers.filter(({ endDate }) => endDate === null || endDate >= options.today),
+    publishedIds: new Set(records.flatMap(({ values }) => values.id || [])),
+    correctionProblems: corrected.problems,
+  };
+}

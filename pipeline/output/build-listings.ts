@@ -1,0 +1,63 @@
+import type { Listing } from '@/domain/dataset';
+import type { Provider } from '@/domain/provider';
+import { normalizeSearchText, parseSearchTerms } from '@/domain/text-match';
+
+import { getUniqueValues, groupItems } from '../collections';
+
+/** Builds the sorted rows of one district from the providers that it lists. */
+export function buildListings(providers: Provider[], districtId: string, collator: Intl.Collator): Listing[] {
+  const localProviders = providers.map((provider) => orderSites(provider, districtId));
+  const sameTownIds = findAmbiguousIds(localProviders, (provider) => provider.town);
+  const sameStreetIds = findAmbiguousIds(localProviders, formatStreetLocation);
+
+  const listings = localProviders.map((provider) => ({
+    provider,
+    locationText: sameTownIds.has(provider.id) ? formatStreetLocation(provider) : provider.town,
+    isRegistryIdShown: sameStreetIds.has(provider.id) && provider.registryId !== null,
+    searchKey: buildSearchKey(provider, districtId),
+  }));
+
+  return listings.sort(
+    (left, right) =>
+      collator.compare(getSortName(left), getSortName(right)) ||
+      collator.compare(left.locationText, right.locationText) ||
+      collator.compare(left.provider.id, right.provider.id),
+  );
+}
+
+function orderSites(provider: Provider, districtId: string): Provider {
+  const localSites = provider.sites.filter((site) => site.districtId === districtId);
+  const otherSites = provider.sites.filter((site) => site.districtId !== districtId);
+  const [firstSite] = localSites;
+  if (!firstSite) return provider;
+
+  const { name, addressText, town } = firstSite;
+  return { ...provider, name, addressText, town, sites: [...localSites, ...otherSites] };
+}
+
+/** Returns the ids of the providers whose name and location equal another's in the list of some help type. */
+function findAmbiguousIds(providers: Provider[], getLocation: (provider: Provider) => string): Set<string> {
+  const groups = groupItems(providers, (provider) => {
+    const rowKey = normalizeSearchText(`${provider.name} ${getLocation(provider)}`);
+    return provider.types.map((helpType) => `${helpType} ${rowKey}`);
+  });
+  const ambiguousProviders = [...groups.values()].filter((group) => group.length > 1).flat();
+  return new Set(ambiguousProviders.map((provider) => provider.id));
+}
+
+function formatStreetLocation({ sites, town }: Provider): string {
+  const street = sites[0]?.street;
+  return street ? `${town}, ${street}` : town;
+}
+
+function getSortName({ provider }: Listing): string {
+  return provider.name.replace(/^\p{P}+/u, '');
+}
+
+function buildSearchKey(provider: Provider, districtId: string): string {
+  const siteTexts = provider.sites
+    .filter((site, index) => index === 0 || site.districtId === districtId)
+    .flatMap((site) => [site.name, site.town, site.street]);
+  const text = [provider.name, provider.organisation, ...siteTexts, provider.registryId].join(' ');
+  return getUniqueValues(parseSearchTerms(text)).join(' ');
+}

@@ -1,0 +1,38 @@
+import type { MunicipalityTable } from '@/domain/dataset';
+import type { Provider } from '@/domain/provider';
+import { normalizeSearchText } from '@/domain/text-match';
+
+import { getUniqueValues, groupItems } from '../collections';
+import type { Municipality } from '../municipality';
+
+export function buildMunicipalityTable(
+  municipalities: Municipality[],
+  collator: Intl.Collator,
+): MunicipalityTable {
+  const sortedMunicipalities = [...municipalities].sort(
+    (left, right) => right.population - left.population || collator.compare(left.name, right.name),
+  );
+  return {
+    names: sortedMunicipalities.map(({ name }) => name),
+    districtIds: sortedMunicipalities.map(({ districtId }) => districtId),
+    searchKeys: sortedMunicipalities.map(({ name }) => normalizeSearchText(name)),
+  };
+}
+
+/** Includes the providers' postal codes, because a city's own row has only one of its many codes. */
+export function buildPostalCodeIndex(
+  municipalities: Municipality[],
+  providers: Provider[],
+): Record<string, string[]> {
+  const siteLocations = providers
+    .flatMap((provider) => provider.sites)
+    .map(({ districtId, postalCode }) => ({ districtId, postalCodes: postalCode ? [postalCode] : [] }));
+  const groups = groupItems([...municipalities, ...siteLocations], (location) => location.postalCodes);
+
+  return Object.fromEntries(
+    [...groups].map(([postalCode, locations]) => [
+      postalCode,
+      getUniqueValues(locations.map((location) => location.districtId)),
+    ]),
+  );
+}
