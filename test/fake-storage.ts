@@ -81,7 +81,7 @@ export function createFakeStorage(options: FakeStorageOptions = {}): FakeStorage
   return storage;
 }
 
-function serializeUserData(userData: UserData): Map<string, string> {
+export function serializeUserData(userData: UserData): Map<string, string> {
   const entries = new Map<string, string>();
   for (const key of listChangedKeys(EMPTY_USER_DATA, userData)) {
     const text = serializeRecord(key, userData);

@@ -34,7 +34,7 @@ export function parseRecords(entries: readonly (readonly [string, string | null]
   const invalidEntries: StorageEntry[] = [];
 
   for (const [key, text] of entries) {
-    if (text === null) continue;
+    if (typeof text !== 'string') continue;
 
     const record = v.safeParse(RecordSchema, parseJson(text));
     if (record.success && record.output.version > STORAGE_VERSION) return { status: 'newer_version' };

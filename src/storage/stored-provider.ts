@@ -17,13 +17,19 @@ function createOptionalSchema<T>(schema: v.GenericSchema<unknown, T>): v.Generic
   return v.fallback(v.nullable(schema), null);
 }
 
-/** Omits invalid elements, and reads a missing or invalid array as empty. */
+/** Omits invalid elements. */
 function createListSchema<T>(elementSchema: v.GenericSchema<unknown, T>): v.GenericSchema<unknown, T[]> {
-  const listSchema = v.pipe(
+  return v.pipe(
     v.array(createOptionalSchema(elementSchema)),
     v.transform((elements) => elements.filter((element) => element !== null)),
   );
-  return v.fallback(listSchema, () => []);
+}
+
+/** Reads a missing or invalid array as empty. */
+function createOptionalListSchema<T>(
+  elementSchema: v.GenericSchema<unknown, T>,
+): v.GenericSchema<unknown, T[]> {
+  return v.fallback(createListSchema(elementSchema), () => []);
 }
 
 const TextSchema = v.pipe(v.string(), v.nonEmpty());
@@ -59,14 +65,14 @@ export const StoredProviderSchema = v.object({
   organisation: OptionalTextSchema,
   summary: OptionalTextSchema,
   helpsWith: OptionalTextSchema,
-  phones: createListSchema(v.object({ number: PhoneSchema, extension: OptionalTextSchema })),
+  phones: createOptionalListSchema(v.object({ number: PhoneSchema, extension: OptionalTextSchema })),
   email: createOptionalSchema(EmailSchema),
-  otherEmails: createListSchema(EmailSchema),
+  otherEmails: createOptionalListSchema(EmailSchema),
   web: createOptionalSchema(WebUrlSchema),
   hours: OptionalTextSchema,
-  serviceForms: createListSchema(v.picklist(SERVICE_FORMS)),
-  targetGroups: createListSchema(v.picklist(TARGET_GROUPS)),
-  ageGroups: createListSchema(v.picklist(AGE_GROUPS)),
+  serviceForms: createOptionalListSchema(v.picklist(SERVICE_FORMS)),
+  targetGroups: createOptionalListSchema(v.picklist(TARGET_GROUPS)),
+  ageGroups: createOptionalListSchema(v.picklist(AGE_GROUPS)),
   targetGroup: OptionalTextSchema,
   capacity: createOptionalSchema(v.pipe(v.number(), v.integer(), v.minValue(1))),
   waitingNote: OptionalTextSchema,
