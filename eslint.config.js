@@ -9,6 +9,7 @@ const LAYERS = [
   'components',
   'hooks',
   'ui',
+  'navigation',
   'dataset',
   'storage',
   'device',
@@ -86,6 +87,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       // tsc checks these, and much faster.
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
       'import/no-named-as-default-member': 'off',
     },
   },

@@ -8,3 +8,7 @@ export type Language = (typeof LANGUAGES)[number];
 export const COUNTRY_LANGUAGES: Record<CountryCode, Language> = { CZ: 'cs', SK: 'sk' };
 
 export const COUNTRY_LOCALES: Record<CountryCode, string> = { CZ: 'cs-CZ', SK: 'sk-SK' };
+
+export function getOtherCountryCode(countryCode: CountryCode): CountryCode {
+  return countryCode === 'CZ' ? 'SK' : 'CZ';
+}

@@ -1,0 +1,1 @@
+export { DistrictPickerScreen as default } from '@/features/onboarding';

@@ -1,0 +1,1 @@
+export { CallQuestionsScreen as default } from '@/features/directory';

@@ -1,0 +1,98 @@
+import type { TFunction } from 'i18next';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Listing } from '@/domain/dataset';
+import { isResidentialHelpType } from '@/domain/help-type';
+import { formatSummary } from '@/i18n/format-provider';
+import { getProviderRoute } from '@/navigation/routes';
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Tag, TagList } from '@/ui/tag';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { CallIconButton } from './call-button';
+import { SaveButton } from './save-button';
+
+type ProviderCardProps = { listing: Listing; districtId: string };
+
+export const ProviderCard = memo(function ProviderCard({
+  listing,
+  districtId,
+}: ProviderCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { isNarrow, textScale } = useTheme();
+  const { openRoute } = useScreenNavigation();
+  const { provider, locationText } = listing;
+  const [phone] = provider.phones;
+  const summary = formatSummary(t, provider);
+  const tags = listTags(t, listing);
+
+  // The buttons are siblings of the row, because VoiceOver cannot reach a nested control.
+  return (
+    <Card style={[styles.card, !isNarrow && styles.row]}>
+      <Touchable
+        label={[provider.name, locationText, summary, ...tags].join(', ')}
+        onPress={() => openRoute(getProviderRoute({ providerId: provider.id, districtId }))}
+        style={[styles.content, isNarrow ? styles.contentAboveActions : styles.contentBesideActions]}
+      >
+        <Text variant="bodyStrong">{provider.name}</Text>
+        <View style={styles.location}>
+          <View style={{ paddingTop: 2 * textScale }}>
+            <Icon glyph={MapPinIcon} size={16 * textScale} />
+          </View>
+          <Text variant="secondary" color="textMuted" style={styles.locationText}>
+            {locationText}
+          </Text>
+        </View>
+        <Text variant="secondary">{summary}</Text>
+        {tags.length > 0 && (
+          <TagList>
+            {tags.map((tag) => (
+              <Tag key={tag} label={tag} />
+            ))}
+          </TagList>
+        )}
+      </Touchable>
+      <View style={[styles.actions, isNarrow && styles.row]}>
+        <SaveButton provider={provider} />
+        {phone && <CallIconButton phone={phone} name={provider.name} />}
+      </View>
+    </Card>
+  );
+});
+
+function listTags(t: TFunction, { provider, isRegistryIdShown }: Listing): string[] {
+  const { capacity, registryId } = provider;
+  const isHome = provider.types.some(isResidentialHelpType);
+
+  const tags: string[] = isHome ? [] : provider.serviceForms.map((form) => t(`directory.filters.${form}`));
+  if (capacity !== null) tags.push(t('provider.bedCount', { count: capacity }));
+  if (registryId !== null && (isHome || isRegistryIdShown))
+    tags.push(t('provider.registryId', { registryId }));
+  return tags;
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  row: { flexDirection: 'row' },
+  content: { gap: 6, padding: SPACING.lg, paddingTop: 14 },
+  contentBesideActions: { flex: 1, paddingRight: 0 },
+  contentAboveActions: { paddingBottom: SPACING.xs },
+  location: { flexDirection: 'row', gap: SPACING.xs },
+  locationText: { flex: 1 },
+  actions: {
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingTop: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingBottom: SPACING.md,
+    paddingLeft: SPACING.xs,
+  },
+});

@@ -1,0 +1,2 @@
+export { DistrictPickerScreen } from './district-picker-screen';
+export { WelcomeScreen } from './welcome-screen';

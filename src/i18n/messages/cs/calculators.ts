@@ -1,0 +1,3 @@
+export const calculators = {
+  title: 'Kalkulačky',
+} as const;

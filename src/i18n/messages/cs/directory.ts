@@ -1,0 +1,57 @@
+export const directory = {
+  filter: 'Název nebo obec',
+  allFilter: 'Vše',
+  filters: {
+    seniors: 'Senioři',
+    children: 'Děti',
+    adults: 'Dospělí',
+    dementia: 'Demence',
+    disability: 'Postižení',
+    autism: 'Autismus',
+    chronic_illness: 'Chronická nemoc',
+    mental_illness: 'Duševní nemoc',
+    addiction: 'Závislost',
+    palliative: 'Závěr života',
+    carers: 'Pečující',
+    in_home: 'U vás doma',
+    outpatient: 'S docházením',
+    residential: 'S pobytem',
+  },
+  unconfirmed: {
+    title: 'Možná pomohou také',
+    message: 'Registr u nich tento údaj neuvádí. Zeptejte se přímo.',
+  },
+  noMatch: {
+    title: 'Tomu tady nic neodpovídá',
+    message: 'Zkuste kratší název nebo méně filtrů.',
+    action: 'Zrušit filtry',
+  },
+  noneRegistered: {
+    title: 'V tomto okrese není registrován žádný poskytovatel tohoto typu',
+    message: 'Mnozí poskytovatelé pomáhají i lidem z jiných okresů.',
+  },
+  noneListed: {
+    title: 'Tady zatím v adresáři nikoho nemáme',
+    message: 'Adresář není u tohoto druhu pomoci úplný. Zeptejte se také na obecním úřadě nebo u lékaře.',
+  },
+  partialCoverage: 'Seznam nemusí být úplný. Poskytovatelů tu může být víc.',
+  nearby: {
+    neighbours: 'Sousední okresy',
+    region: 'Další okresy v kraji',
+    showAll: 'Zobrazit vše v okolí ({{total}})',
+    subtitle: 'okolí okresu {{name}}',
+  },
+  otherOptions: {
+    title: 'Kde hledat dál',
+    registry: 'Oficiální registr',
+    registryHint: 'Otevře se na internetu',
+    helplinesHint: 'Vyslechnou a poradí po telefonu',
+  },
+  homes: {
+    title: 'Domovy',
+    typeLabel: 'Druh domova',
+    senior_home: 'Pro seniory · {{total}}',
+    special_regime_home: 'Zvláštní režim · {{total}}',
+    guide: 'Jak vybrat domov a kolik stojí',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const helplines = {
+  title: 'Linky pomoci',
+} as const;

@@ -1,0 +1,29 @@
+export const home = {
+  districtLabel: 'Pomoc v okrese',
+  change: 'Změnit',
+  changeDistrict: 'Změnit okres',
+  urgent: { title: 'Péče přišla náhle?', subtitle: 'První kroky a linky pomoci' },
+  helpTypesTitle: 'S čím potřebujete pomoci?',
+  nearbyCount: '{{total}} v okolí',
+  staleData: {
+    title: 'Adresář je starší než rok',
+    message: 'Údaje jsou k {{date}}. Ověřte si je u poskytovatele a aktualizujte aplikaci.',
+  },
+  homes: {
+    title: 'Když péče doma nestačí',
+    action: 'Zobrazit domovy',
+    none: 'Domovy pro seniory a domovy se zvláštním režimem',
+    senior_home_one: '{{count}} domov pro seniory',
+    senior_home_few: '{{count}} domovy pro seniory',
+    senior_home_other: '{{count}} domovů pro seniory',
+    special_regime_home_one: '{{count}} domov se zvláštním režimem',
+    special_regime_home_few: '{{count}} domovy se zvláštním režimem',
+    special_regime_home_other: '{{count}} domovů se zvláštním režimem',
+  },
+  quickLinks: {
+    title: 'Nevíte, kde začít?',
+    selfTest: '8 otázek, 2 minuty',
+    firstSteps: { title: 'První kroky', subtitle: 'Co zařídit dnes a co počká' },
+    benefits: { title: 'Dávky a práva', subtitle: 'Na co máte nárok' },
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const search = {
+  placeholder: 'Hledat službu, domov nebo radu',
+} as const;

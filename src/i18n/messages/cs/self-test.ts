@@ -1,0 +1,3 @@
+export const selfTest = {
+  title: 'Jsem pečující?',
+} as const;

@@ -1,0 +1,92 @@
+import type { Translation } from '../../translation';
+import type * as cs from '../cs';
+
+export const callQuestions: Translation<typeof cs.callQuestions> = {
+  title: 'Na čo sa opýtať',
+  intro: 'Na začiatku povedzte, kde váš blízky býva, koľko má rokov a s čím potrebuje pomôcť.',
+  hint: 'Pár otázok k telefonátu',
+  byHelpType: {
+    respite: [
+      'Kedy máte najbližší voľný termín?',
+      'Prídete k nám, alebo ide o pobyt u vás?',
+      'Na ako dlho nás môžete zastúpiť?',
+      'Zvládnete opateru, ktorú môj blízky potrebuje?',
+      'Koľko to bude stáť a čo máme doložiť?',
+    ],
+    personal_assistance: [
+      'Chodíte aj do našej obce?',
+      'Koľko hodín týždenne môžete ponúknuť a odkedy?',
+      'Chodíte aj večer, v noci a cez víkend?',
+      'Bude chodiť stále ten istý asistent?',
+      'Koľko stojí hodina a platí sa aj cesta?',
+    ],
+    home_care: [
+      'Chodíte aj do našej obce?',
+      'Kedy môžete začať?',
+      'Koľkokrát denne môžete prísť, a to aj cez víkend?',
+      'Pomôžete s kúpaním, obedmi a nákupmi?',
+      'Koľko približne zaplatíme za mesiac?',
+    ],
+    day_centre: [
+      'Máte voľné miesto a na ktoré dni?',
+      'Je program vhodný pre môjho blízkeho?',
+      'Zabezpečujete dopravu?',
+      'Môžeme prísť na skúšobný deň?',
+      'Koľko stojí deň vrátane jedla?',
+    ],
+    carer_counselling: [
+      'Radíte aj v situácii, ako je tá naša?',
+      'O aké dávky môžeme požiadať?',
+      'Pomôžete nám so žiadosťou alebo s odvolaním?',
+      'Ktoré služby v okolí odporúčate?',
+      'Stačí telefón, alebo máme prísť a čo priniesť?',
+    ],
+    support_group: [
+      'Kedy a kde je najbližšie stretnutie?',
+      'Pre koho je skupina určená?',
+      'Treba sa prihlásiť a niečo platiť?',
+      'Dá sa pripojiť aj z domu?',
+      'Postará sa medzitým niekto o môjho blízkeho?',
+    ],
+    home_hospice: [
+      'Chodíte aj do našej obce a kedy môžete začať?',
+      'Ste dostupní aj v noci a máte lekára?',
+      'Čo potrebujete od nášho lekára?',
+      'Musí byť niekto z rodiny stále doma?',
+      'Požičiate nám posteľ a ďalšie pomôcky?',
+      'Čo hradí poisťovňa a čo platíme my?',
+    ],
+    aid_rental: [
+      'Máte pomôcku práve k dispozícii?',
+      'Priveziete ju a zložíte?',
+      'Ukážete nám, ako sa používa?',
+      'Koľko stojí požičanie a aká je záloha?',
+      'Ako dlho si ju môžeme nechať?',
+    ],
+    home_health: [
+      'Chodíte aj do našej obce?',
+      'Máte zmluvu s našou poisťovňou?',
+      'Čo potrebujete od lekára?',
+      'Kedy môže sestra prísť prvýkrát?',
+      'Komu volať večer a cez víkend?',
+    ],
+    senior_home: [
+      'Ako dlho sa teraz čaká na miesto?',
+      'Podľa čoho určujete poradie žiadostí?',
+      'Čo máme priložiť k žiadosti?',
+      'Koľko stojí mesiac a čo sa platí zvlášť?',
+      'Koľko ľudí býva v izbe?',
+      'Čo sa stane, keď sa zdravotný stav zhorší?',
+      'Kedy sa môžeme prísť pozrieť?',
+    ],
+    special_regime_home: [
+      'Prijímate ľudí s chorobou, ktorú má môj blízky?',
+      'Ako dlho sa teraz čaká na miesto?',
+      'Aké lekárske správy potrebujete?',
+      'Ako zvládate nepokoj a blúdenie?',
+      'Koľko pracovníkov je v službe v noci?',
+      'Koľko stojí mesiac a čo sa platí zvlášť?',
+      'Kedy sa môžeme prísť pozrieť?',
+    ],
+  },
+};

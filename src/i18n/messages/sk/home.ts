@@ -1,0 +1,32 @@
+import type { Translation } from '../../translation';
+import type * as cs from '../cs';
+
+export const home: Translation<typeof cs.home> = {
+  districtLabel: 'Pomoc v okrese',
+  change: 'Zmeniť',
+  changeDistrict: 'Zmeniť okres',
+  urgent: { title: 'Prišlo to náhle?', subtitle: 'Prvé kroky a linky pomoci' },
+  helpTypesTitle: 'S čím potrebujete pomôcť?',
+  nearbyCount: '{{total}} v okolí',
+  staleData: {
+    title: 'Adresár je starší ako rok',
+    message: 'Údaje sú k {{date}}. Overte si ich u poskytovateľa a aktualizujte aplikáciu.',
+  },
+  homes: {
+    title: 'Keď opatera doma nestačí',
+    action: 'Zobraziť zariadenia',
+    none: 'Zariadenia pre seniorov a špecializované zariadenia',
+    senior_home_one: '{{count}} zariadenie pre seniorov',
+    senior_home_few: '{{count}} zariadenia pre seniorov',
+    senior_home_other: '{{count}} zariadení pre seniorov',
+    special_regime_home_one: '{{count}} špecializované zariadenie',
+    special_regime_home_few: '{{count}} špecializované zariadenia',
+    special_regime_home_other: '{{count}} špecializovaných zariadení',
+  },
+  quickLinks: {
+    title: 'Neviete, kde začať?',
+    selfTest: '8 otázok, 2 minúty',
+    firstSteps: { title: 'Prvé kroky', subtitle: 'Čo vybaviť dnes a čo počká' },
+    benefits: { title: 'Dávky a práva', subtitle: 'Na čo máte nárok' },
+  },
+};

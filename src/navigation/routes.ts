@@ -1,0 +1,46 @@
+import type { Href } from 'expo-router';
+
+import type { CalculatorId } from '@/domain/article';
+import type { CountryCode } from '@/domain/country';
+import { isResidentialHelpType, type HelpType } from '@/domain/help-type';
+
+export const ROUTES = {
+  welcome: '/welcome',
+  home: '/',
+  guides: '/guides',
+  saved: '/saved',
+  search: '/search',
+  helplines: '/helplines',
+  selfTest: '/self-test',
+} satisfies Record<string, Href>;
+
+export function getDistrictPickerRoute(countryCode: CountryCode): Href {
+  return { pathname: '/district', params: { countryCode } };
+}
+
+/** Without `districtId`, a list shows the chosen district. `nearby` shows the districts around it. */
+export type ListArea = { districtId?: string; scope?: 'nearby' };
+
+export function getProviderListRoute(helpType: HelpType, area: ListArea = {}): Href {
+  const pathname = isResidentialHelpType(helpType) ? '/homes' : '/services/[helpType]';
+  return { pathname, params: { helpType, ...area } };
+}
+
+/** `districtId` selects the site that is shown first. */
+export type ProviderParams = { providerId: string; districtId?: string };
+
+export function getProviderRoute(params: ProviderParams): Href {
+  return { pathname: '/provider/[providerId]', params };
+}
+
+export function getCallQuestionsRoute(params: ProviderParams): Href {
+  return { pathname: '/provider/[providerId]/questions', params };
+}
+
+export function getArticleRoute(articleId: string): Href {
+  return { pathname: '/article/[articleId]', params: { articleId } };
+}
+
+export function getCalculatorRoute(calculatorId: CalculatorId): Href {
+  return `/calculator/${calculatorId}`;
+}
