@@ -10,8 +10,13 @@ const CZECH_PHRASES = [
   'agentura domácí zdravotní péče, ošetřovatelská služba, mobilní hospic',
   'terénní, ambulantní a pobytová forma, pobytové, charitní',
   'středisko osobní hygieny, kontaktní místo, detašované pracoviště, pobočka, kancelář, zázemí, zařízení',
+  'občanská poradna, poradenské centrum pro rodinu, manželství a mezilidské vztahy, rodinná psychologická',
+  'centrum odborného sociálního poradenství, pro pečující, pro podporu pečujících osob',
+  'pro osoby, lidi, děti a dospělé se zdravotním, mentálním a kombinovaným postižením',
+  'zdravotně a mentálně postižené, denní pobyt, krátkodobé péče, sociálně zdravotních, ošetřovatelské',
+  'městská, sociální oddělení, organizační složka, sídlo, v rodinách, okrsek I II III IV V 1 2 3 4 5',
   // Misspellings that the registry publishes.
-  'pečovateslká slsužba',
+  'pečovateslká slsužba, pečovatelké, cetrum',
 ];
 
 const SLOVAK_PHRASES = [

@@ -4,6 +4,8 @@ import { normalizeText } from './text';
 const DAY_NAMES = [['po'], ['út', 'ut'], ['st'], ['čt', 'št'], ['pá', 'pi'], ['so'], ['ne']];
 const DAY_LINE = /^(\p{L}{2}):? ([^-–,].*)$/u;
 const TIME_RANGE = /\b0?(\d{1,2}:\d{2}) ?[-–] ?0?(\d{1,2}:\d{2})/g;
+/** The Czech registry appends a note to a range with a dash. The note ends at the next range. */
+const RANGE_NOTE = /(?<=:\d\d–\d\d?:\d\d) - (.+?)\.?(?=, \d\d?:\d\d–\d\d?:\d\d(?: - |,|$)|$)/g;
 
 type DayLine = { dayName: string; dayIndex: number; text: string };
 
@@ -11,7 +13,7 @@ type DayLine = { dayName: string; dayIndex: number; text: string };
 export function normalizeHours(text: string): string {
   const lines = text
     .split(/[\r\n]/)
-    .map((line) => normalizeText(line).replace(TIME_RANGE, '$1–$2'))
+    .map((line) => normalizeText(line).replace(TIME_RANGE, '$1–$2').replace(RANGE_NOTE, formatRangeNote))
     .filter(Boolean);
 
   const outputLines: string[] = [];
@@ -28,6 +30,10 @@ export function normalizeHours(text: string): string {
     previousDay = day;
   }
   return outputLines.join('\n');
+}
+
+function formatRangeNote(_match: string, note: string): string {
+  return note.startsWith('(') ? ` ${note}` : ` (${note})`;
 }
 
 /** A line without a day may be a heading for the lines below it, so such text keeps its order. */

@@ -11,7 +11,7 @@ export function normalizeName(text: string): string {
     .replace(/^\s*"([^"]*)"\s*$/, '$1')
     .replace(/"([^"]+)"/g, (_, quotedText: string) => ` „${quotedText.trim()}“`)
     .replaceAll('"', '')
-    .replaceAll('( „', '(„');
+    .replaceAll('( ', '(');
   const name = normalizeCommas(quotedName);
 
   // A brand such as "energeia" keeps its lower-case letter.
@@ -24,7 +24,9 @@ export function selectSiteName(name: string, organisation: string | null, addres
   if (organisation === null || name === organisation) return name;
 
   const shortName = removeAddressSuffix(name, addressText);
-  const isGeneric = parseSearchTerms(shortName).every((word) => GENERIC_WORDS.has(word));
+  // What follows a service type and a comma locates the site: `ADOS, Riečna`.
+  const [leadingSegment = ''] = name.split(',');
+  const isGeneric = parseSearchTerms(leadingSegment).every((word) => GENERIC_WORDS.has(word));
   const isOrganisationName = [name, shortName].some(
     (text) => getComparisonKey(text) === getComparisonKey(organisation),
   );

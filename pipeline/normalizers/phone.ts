@@ -20,7 +20,7 @@ const SEPARATOR = new RegExp(
   'i',
 );
 /** `200 000 185-7`: only the first number is certain. */
-const ALTERNATIVE_ENDINGS = /^(.*?\d{2})(?: ?[-–/,] ?\d{1,4})(?:, ?\d{1,4})*$/;
+const ALTERNATIVE_ENDINGS = /^([^-–]*?\d{2})(?: ?[-–/,] ?\d{1,4})(?:, ?\d{1,4})*$/;
 const LEADING_LABEL = /^\p{L}[\p{L} .:]*/u;
 const TRAILING_NOTE = / [-–( ]*\p{L}[^\d]*$/u;
 const SHORT_CODE = /^(112|15[05689]|116\d{3})$/;
@@ -77,8 +77,8 @@ function parseNumberSequence(text: string, countryCode: CountryCode): string[] |
 function parseNumber(digits: string, countryCode: CountryCode): string | null {
   if (digits.length < DOMESTIC_DIGIT_COUNT) return null;
 
-  // A cell stored as a number has lost its plus sign.
-  const phone = parsePhoneNumberFromString(digits.replace(/^(?=42[01]\d{9}$)/, '+'), {
+  // A cell stored as a number has lost its plus sign, and `+0420` mixes both international prefixes.
+  const phone = parsePhoneNumberFromString(digits.replace(/^\+?0{0,2}(?=42[01]\d{9}$)/, '+'), {
     defaultCountry: countryCode,
     extract: false,
   });

@@ -1,6 +1,6 @@
 import type { Listing } from '@/domain/dataset';
 import type { Provider } from '@/domain/provider';
-import { normalizeSearchText, parseSearchTerms } from '@/domain/text-match';
+import { parseSearchTerms } from '@/domain/text-match';
 
 import { getUniqueValues, groupItems } from '../collections';
 
@@ -38,7 +38,7 @@ function orderSites(provider: Provider, districtId: string): Provider {
 /** Returns the ids of the providers whose name and location equal another's in the list of some help type. */
 function findAmbiguousIds(providers: Provider[], getLocation: (provider: Provider) => string): Set<string> {
   const groups = groupItems(providers, (provider) => {
-    const rowKey = normalizeSearchText(`${provider.name} ${getLocation(provider)}`);
+    const rowKey = parseSearchTerms(`${provider.name} ${getLocation(provider)}`).join('');
     return provider.types.map((helpType) => `${helpType} ${rowKey}`);
   });
   const ambiguousProviders = [...groups.values()].filter((group) => group.length > 1).flat();
