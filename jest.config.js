@@ -1,20 +1,29 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['phosphor-react-native', '@formatjs'];
+const ES_MODULE_PACKAGES = 'phosphor-react-native|@formatjs';
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const BABEL_OPTIONS = { presets: ['expo/internal/babel-preset'] };
 
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
-};
-
-const appOptions = {
-  ...sharedOptions,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ),
 };
+
+function createPlatformProject(platform, testPattern) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [testPattern],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { [SOURCE_FILE_PATTERN]: ['babel-jest', { ...BABEL_OPTIONS, caller }] },
+  };
+}
 
 module.exports = {
   // The first renderRouter call of a worker takes 15 s or more with a cold transform cache.
@@ -25,15 +34,9 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}|expo/virtual))`],
+      transform: { [SOURCE_FILE_PATTERN]: ['babel-jest', BABEL_OPTIONS] },
     },
-    { ...appOptions, displayName: 'ios', preset: 'jest-expo/ios', testMatch: ['**/*.test.tsx'] },
-    {
-      ...appOptions,
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: ['**/*.platform.test.tsx'],
-    },
+    createPlatformProject('ios', '**/*.test.tsx'),
+    createPlatformProject('android', '**/*.platform.test.tsx'),
   ],
 };

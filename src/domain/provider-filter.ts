@@ -51,11 +51,10 @@ export function evaluateFilters(provider: Provider, filters: ProviderFilter[]): 
   return results.includes('unknown') ? 'unknown' : 'match';
 }
 
-/** Returns the filters that match a provider, or none where no filter would change the list. */
+/** Returns the filters that match some of `providers`. One that matches all of them would change nothing. */
 export function listAvailableFilters(providers: Provider[]): ProviderFilter[] {
-  const filters = PROVIDER_FILTERS.filter((filter) =>
-    providers.some((provider) => evaluateFilter(provider, filter) === 'match'),
-  );
-  const isListUniform = providers.every((provider) => evaluateFilters(provider, filters) === 'match');
-  return isListUniform ? [] : filters;
+  return PROVIDER_FILTERS.filter((filter) => {
+    const isMatch = (provider: Provider): boolean => evaluateFilter(provider, filter) === 'match';
+    return providers.some(isMatch) && !providers.every(isMatch);
+  });
 }

@@ -12,6 +12,9 @@ export const ROUTES = {
   search: '/search',
   helplines: '/helplines',
   selfTest: '/self-test',
+  backup: '/backup',
+  privacy: '/privacy',
+  dataSources: '/data-sources',
 } satisfies Record<string, Href>;
 
 export function getDistrictPickerRoute(countryCode: CountryCode): Href {
@@ -35,6 +38,14 @@ export function getProviderRoute(params: ProviderParams): Href {
 
 export function getCallQuestionsRoute(params: ProviderParams): Href {
   return { pathname: '/provider/[providerId]/questions', params };
+}
+
+export function getTrackingRoute(params: ProviderParams): Href {
+  return { pathname: '/provider/[providerId]/tracking', params };
+}
+
+export function getComparisonRoute(helpType: HelpType): Href {
+  return { pathname: '/compare', params: { helpType } };
 }
 
 export function getArticleRoute(articleId: string): Href {

@@ -1,12 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDistrict } from '@/hooks/use-district';
 import { ScreenNoticesContext } from '@/ui/screen/screen-frame';
 import { useTheme } from '@/ui/theme';
 
-import { CorruptionDialog, WriteFailureNotice } from './storage-notices';
+import { CorruptionDialog, RemovalNotice, WriteFailureNotice } from './storage-notices';
 
 /** Before a district is chosen, a link to one of these opens the first-run screen. */
 const ROUTES_REQUIRING_DISTRICT = [
@@ -15,21 +14,32 @@ const ROUTES_REQUIRING_DISTRICT = [
   'homes',
   'provider/[providerId]/index',
   'provider/[providerId]/questions',
+  'provider/[providerId]/tracking',
+  'compare',
+  'search',
+  'article/[articleId]',
+  'calculator/[calculatorId]',
+  'self-test',
+  'data-sources',
 ];
 
-const SCREEN_NOTICES = <WriteFailureNotice />;
+const SCREEN_NOTICES = (
+  <>
+    <WriteFailureNotice />
+    <RemovalNotice />
+  </>
+);
 
 export function AppStack(): ReactNode {
   const { colors } = useTheme();
   const hasDistrict = useDistrict() !== undefined;
-  const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
     <ScreenNoticesContext value={SCREEN_NOTICES}>
       <Stack
         screenOptions={{
           headerShown: false,
-          animation,
+
           contentStyle: { backgroundColor: colors.background },
         }}
       >

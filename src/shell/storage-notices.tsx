@@ -22,6 +22,22 @@ export function WriteFailureNotice(): ReactNode {
   );
 }
 
+export function RemovalNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { undoRemoval, dismissRemoval } = useUserDataActions();
+  const removedItem = useUserData((state) => state.removedItem);
+  if (!removedItem) return null;
+
+  return (
+    <Snackbar
+      message={t('shell.removed')}
+      detail={removedItem.provider.name}
+      action={{ label: t('shell.undo'), onPress: undoRemoval }}
+      onDismiss={dismissRemoval}
+    />
+  );
+}
+
 export function CorruptionDialog(): ReactNode {
   const { t } = useTranslation();
   const { dismissCorruptionNotice } = useUserDataActions();

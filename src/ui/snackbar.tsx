@@ -21,12 +21,14 @@ const MAX_FONT_SIZE = 22;
 type SnackbarProps = {
   variant?: keyof typeof VARIANTS;
   message: string;
+  /** A second line, cut to fit. */
+  detail?: string;
   action: { label: string; onPress: () => void };
   onDismiss?: () => void;
 };
 
 /** A message at the bottom of the screen. It has no timeout. */
-export function Snackbar({ variant = 'info', message, action, onDismiss }: SnackbarProps): ReactNode {
+export function Snackbar({ variant = 'info', message, detail, action, onDismiss }: SnackbarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const colorNames = VARIANTS[variant];
@@ -34,9 +36,16 @@ export function Snackbar({ variant = 'info', message, action, onDismiss }: Snack
 
   return (
     <View role="alert" style={[styles.bar, { backgroundColor: colors[colorNames.background] }]}>
-      <Text color={colorNames.text} maxFontSize={MAX_FONT_SIZE} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        <Text color={colorNames.text} maxFontSize={MAX_FONT_SIZE}>
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color={colorNames.text} maxFontSize={MAX_FONT_SIZE} numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
       <View style={styles.actions}>
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
           <Text variant="bodyStrong" color={colorNames.action} maxFontSize={MAX_FONT_SIZE}>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../tokens';
@@ -48,11 +48,15 @@ export function ListScreen<T extends ListItem>({
         }
         ListFooterComponent={<ContentColumn style={styles.footer}>{listFooter}</ContentColumn>}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderScrollView}
         {...scrollProps}
       />
     </ScreenFrame>
   );
+}
+
+function renderScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView bottomOffset={SPACING.xxl} {...props} />;
 }
 
 function getItemKey(item: ListItem): string {

@@ -22,6 +22,7 @@ export const common = {
   nearbyCount: '{{providers}} v okolí',
   noLocalProviders: 'Poradíme, kde hledat',
   call: 'Zavolat {{target}}',
+  readingTime: '{{minutes}}\u00a0min',
   sampleData: 'Ukázková data: poskytovatelé jsou smyšlení.',
   notFound: {
     title: 'Tuto stránku jsme nenašli',

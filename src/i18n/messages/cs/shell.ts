@@ -19,6 +19,8 @@ export const shell = {
     message:
       'Některý uložený záznam nešel přečíst. Všechno ostatní zůstalo. Zkontrolujte prosím uložené služby a nastavení.',
   },
+  removed: 'Odebráno z uložených',
+  undo: 'Vrátit',
   writeFailed: 'Změny se neuložily. Uvolněte místo v telefonu.',
   unavailable: {
     call: 'Volání není na tomto zařízení dostupné',

@@ -25,6 +25,7 @@ export const common: Translation<typeof cs.common> = {
   nearbyCount: '{{providers}} v okolí',
   noLocalProviders: 'Poradíme, kde hľadať',
   call: 'Zavolať {{target}}',
+  readingTime: '{{minutes}}\u00a0min',
   sampleData: 'Ukážkové údaje: poskytovatelia sú vymyslení.',
   notFound: {
     title: 'Túto stránku sme nenašli',

@@ -22,6 +22,8 @@ export const shell: Translation<typeof cs.shell> = {
     message:
       'Niektorý uložený záznam sa nedal prečítať. Všetko ostatné zostalo. Skontrolujte, prosím, uložené služby a nastavenia.',
   },
+  removed: 'Odobraté z uložených',
+  undo: 'Vrátiť',
   writeFailed: 'Zmeny sa neuložili. Uvoľnite miesto v telefóne.',
   unavailable: {
     call: 'Volanie nie je na tomto zariadení dostupné',
