@@ -18,9 +18,11 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen/screen';
 import { Section } from '@/ui/section';
 
+import { DueFollowUps } from './due-follow-ups';
 import { HelpTypeGrid } from './help-type-grid';
 import { HomeHeader } from './home-header';
 import { HomesCard } from './homes-card';
+import { KeptResultSection } from './kept-result-section';
 import { QuickLinks } from './quick-links';
 
 export function HomeScreen(): ReactNode {
@@ -51,11 +53,13 @@ export function HomeScreen(): ReactNode {
           message={t('home.staleData.message', { date: formatDate(dataDate) })}
         />
       )}
+      <DueFollowUps />
       <Section title={t('home.helpTypesTitle')}>
         <SampleDataLabel />
         <HelpTypeGrid district={district} />
         <HomesCard district={district} />
       </Section>
+      <KeptResultSection />
       <QuickLinks />
     </Screen>
   );

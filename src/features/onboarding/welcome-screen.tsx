@@ -1,3 +1,4 @@
+import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { TextAaIcon } from 'phosphor-react-native/src/icons/TextAa';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { COUNTRY_CODES, COUNTRY_LANGUAGES, LANGUAGES, type CountryCode } from '@
 import { DEFAULT_SETTINGS, TEXT_SCALES } from '@/domain/settings';
 import { useSettings, useUserDataActions } from '@/hooks/use-user-data';
 import { I18N_INSTANCES } from '@/i18n/i18n';
-import { getDistrictPickerRoute } from '@/navigation/routes';
+import { getDistrictPickerRoute, ROUTES } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -20,11 +21,11 @@ import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
 import { SIZE, SPACING } from '@/ui/tokens';
 
-import { HelplinesButton } from './helplines-button';
 import { WelcomeIllustration } from './welcome-illustration';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openRoute } = useScreenNavigation();
 
   return (
     <Screen hero={<WelcomeIllustration />} statusBarColor="primaryContainer">
@@ -41,15 +42,27 @@ export function WelcomeScreen(): ReactNode {
       {COUNTRY_CODES.map((countryCode) => (
         <CountryCard key={countryCode} countryCode={countryCode} />
       ))}
+      <Button
+        variant="text"
+        size="small"
+        label={t('onboarding.importBackup')}
+        onPress={() => openRoute(ROUTES.backup)}
+      />
       <View style={styles.footer}>
         <Columns>
-          <HelplinesButton />
+          <Button
+            variant="urgent"
+            size="small"
+            icon={LifebuoyIcon}
+            label={t('helplines.title')}
+            onPress={() => openRoute(ROUTES.helplines)}
+          />
           <TextSizeButton />
         </Columns>
         <View style={styles.privacyLine}>
           <Icon glyph={ShieldCheckIcon} color="primary" size={SIZE.smallIcon} weight="duotone" />
           <Text variant="secondary" color="textMuted" style={styles.privacyText}>
-            {t('onboarding.promise')}
+            {t('onboarding.privacy')}
           </Text>
         </View>
       </View>

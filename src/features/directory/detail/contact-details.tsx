@@ -1,48 +1,33 @@
-import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { PhoneSlashIcon } from 'phosphor-react-native/src/icons/PhoneSlash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Provider } from '@/domain/provider';
 import { useExternalActions } from '@/hooks/use-external-actions';
 import { formatPhone, formatSpokenPhone } from '@/i18n/format-phone';
 import { formatWebHost } from '@/i18n/format-provider';
-import { Button } from '@/ui/button';
-import { RowGroup } from '@/ui/row-group';
+import { ExpandableRowGroup } from '@/ui/expandable-row-group';
 
 import { DetailRow } from './detail-row';
-
-const COLLAPSED_PHONE_COUNT = 3;
 
 export function ContactDetails({ provider }: { provider: Provider }): ReactNode {
   const { t } = useTranslation();
   const { sendEmail, openWeb } = useExternalActions();
-  const [areAllPhonesShown, setAreAllPhonesShown] = useState(false);
   const { phones, email, web, addressText, hours } = provider;
-  const shownPhones = areAllPhonesShown ? phones : phones.slice(0, COLLAPSED_PHONE_COUNT);
   const emails = email ? [email, ...provider.otherEmails] : [];
+  const phoneRows = phones.map((phone) => (
+    <PhoneRow key={phone} phone={phone} extension={provider.phoneExtensions[phone]} />
+  ));
 
   return (
-    <RowGroup>
+    <ExpandableRowGroup rows={phoneRows}>
       {phones.length === 0 && (
         <DetailRow icon={PhoneSlashIcon} label={t('provider.fields.phone')} value={t('provider.noPhone')} />
-      )}
-      {shownPhones.map((phone) => (
-        <PhoneRow key={phone} phone={phone} extension={provider.phoneExtensions[phone]} />
-      ))}
-      {shownPhones.length < phones.length && (
-        <Button
-          variant="text"
-          size="small"
-          icon={CaretDownIcon}
-          label={t('provider.actions.morePhones', { total: phones.length - shownPhones.length })}
-          onPress={() => setAreAllPhonesShown(true)}
-        />
       )}
       {emails.map((address) => (
         <DetailRow
@@ -76,7 +61,7 @@ export function ContactDetails({ provider }: { provider: Provider }): ReactNode 
         clipboardText={addressText}
       />
       {hours && <DetailRow icon={ClockIcon} label={t('provider.fields.hours')} value={hours} />}
-    </RowGroup>
+    </ExpandableRowGroup>
   );
 }
 

@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Zrušit',
   acknowledge: 'Rozumím',
   retry: 'Zkusit znovu',
+  showMore: 'Zobrazit další ({{total}})',
   search: 'Hledat',
   clearText: 'Vymazat text',
   goHome: 'Zpět na úvod',

@@ -20,6 +20,14 @@ export const home = {
     special_regime_home_few: '{{count}} domovy se zvláštním režimem',
     special_regime_home_other: '{{count}} domovů se zvláštním režimem',
   },
+  followUps: { title: 'Je čas se znovu ozvat', date: 'Naplánováno na {{date}}' },
+  keptResult: {
+    title: 'Doporučení z testu',
+    delete: 'Smazat výsledek',
+    confirmTitle: 'Smazat výsledek testu?',
+    confirmMessage: 'Test si můžete kdykoli udělat znovu.',
+    confirm: 'Smazat',
+  },
   quickLinks: {
     title: 'Nevíte, kde začít?',
     selfTest: '8 otázek, 2 minuty',

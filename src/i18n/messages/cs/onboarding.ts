@@ -3,7 +3,8 @@ export const onboarding = {
   continueInLanguage: 'Pokračovat česky',
   largerText: 'Větší písmo',
   defaultText: 'Běžné písmo',
-  promise: 'Zdarma · bez účtu · bez internetu',
+  importBackup: 'Mám zálohu ze starého telefonu',
+  privacy: 'Zdarma · bez účtu · bez internetu',
   picker: {
     title: 'Kde žije váš blízký?',
     subtitle: 'Stačí napsat obec. Polohu nezjišťujeme.',

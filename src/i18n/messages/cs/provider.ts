@@ -76,8 +76,6 @@ export const provider = {
     copy: 'Kopírovat: {{value}}',
     copied: 'Zkopírováno',
     copyFailed: 'Kopírování se nezdařilo',
-    morePhones: 'Další čísla ({{total}})',
-    moreSites: 'Všechna další místa ({{total}})',
   },
   noPhone: 'Telefon v našich údajích chybí',
   otherSites: 'Další místa',

@@ -7,6 +7,7 @@ export const common: Translation<typeof cs.common> = {
   cancel: 'Zrušiť',
   acknowledge: 'Rozumiem',
   retry: 'Skúsiť znova',
+  showMore: 'Zobraziť ďalšie ({{total}})',
   search: 'Hľadať',
   clearText: 'Vymazať text',
   goHome: 'Späť na úvod',

@@ -23,6 +23,14 @@ export const home: Translation<typeof cs.home> = {
     special_regime_home_few: '{{count}} špecializované zariadenia',
     special_regime_home_other: '{{count}} špecializovaných zariadení',
   },
+  followUps: { title: 'Je čas znova sa ozvať', date: 'Naplánované na {{date}}' },
+  keptResult: {
+    title: 'Odporúčania z testu',
+    delete: 'Vymazať výsledok',
+    confirmTitle: 'Vymazať výsledok testu?',
+    confirmMessage: 'Test si môžete kedykoľvek urobiť znova.',
+    confirm: 'Vymazať',
+  },
   quickLinks: {
     title: 'Neviete, kde začať?',
     selfTest: '8 otázok, 2 minúty',

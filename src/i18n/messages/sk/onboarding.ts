@@ -6,7 +6,8 @@ export const onboarding: Translation<typeof cs.onboarding> = {
   continueInLanguage: 'Pokračovať po slovensky',
   largerText: 'Väčšie písmo',
   defaultText: 'Bežné písmo',
-  promise: 'Zadarmo · bez účtu · bez internetu',
+  importBackup: 'Mám zálohu zo starého telefónu',
+  privacy: 'Zadarmo · bez účtu · bez internetu',
   picker: {
     title: 'Kde žije váš blízky?',
     subtitle: 'Stačí napísať obec. Polohu nezisťujeme.',

@@ -79,8 +79,6 @@ export const provider: Translation<typeof cs.provider> = {
     copy: 'Kopírovať: {{value}}',
     copied: 'Skopírované',
     copyFailed: 'Kopírovanie sa nepodarilo',
-    morePhones: 'Ďalšie čísla ({{total}})',
-    moreSites: 'Všetky ďalšie miesta ({{total}})',
   },
   noPhone: 'Telefón v našich údajoch chýba',
   otherSites: 'Ďalšie miesta',
