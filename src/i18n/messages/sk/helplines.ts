@@ -3,4 +3,15 @@ import type * as cs from '../cs';
 
 export const helplines: Translation<typeof cs.helplines> = {
   title: 'Linky pomoci',
+  screenTitle: 'Pomoc hneď teraz',
+  country: 'Krajina',
+  emergency: 'Keď ide o život',
+  alwaysOpen: 'Vypočujú vás aj v noci',
+  firstSteps: 'Prvé kroky',
+  other: 'Ďalšie linky a poradne',
+  nonstop: 'Nonstop',
+  unknownHours: 'Prevádzkový čas nemáme overený',
+  free: 'bezplatne',
+  abroad:
+    'Zo zahraničia sa na krátke a bezplatné čísla nemusíte dovolať. Linka 112 funguje v celej Európskej únii.',
 };

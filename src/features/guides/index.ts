@@ -1,0 +1,2 @@
+export { ArticleScreen } from './article/article-screen';
+export { GuidesScreen } from './guides-screen';

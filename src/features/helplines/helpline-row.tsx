@@ -1,0 +1,64 @@
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Helpline } from '@/domain/helpline';
+import { formatPhone } from '@/i18n/format-phone';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createThemedStyles, useTheme } from '@/ui/theme';
+import { RADIUS, SIZE, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { calculateMaxHeadingSize } from '@/ui/typography';
+
+import { formatAvailability, formatCallLabel } from './format-helpline';
+
+type HelplineRowProps = { helpline: Helpline; onCall: (phone: string) => void };
+
+/** A row for a RowGroup. The whole row is the call button. */
+export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { contentWidth, isNarrow } = useTheme();
+  const phoneText = formatPhone(helpline.phone);
+  const phoneWidth = contentWidth - 2 * SPACING.lg - (isNarrow ? 0 : SIZE.touchTarget);
+
+  return (
+    <Touchable label={formatCallLabel(t, helpline)} onPress={() => onCall(helpline.phone)} style={styles.row}>
+      <View style={styles.header}>
+        <View style={styles.headerTexts}>
+          <Text variant="bodyStrong">{helpline.name}</Text>
+          <Text variant="title" color="primary" maxFontSize={calculateMaxHeadingSize(phoneText, phoneWidth)}>
+            {phoneText}
+          </Text>
+        </View>
+        {!isNarrow && (
+          <View style={styles.callIcon}>
+            <Icon glyph={PhoneIcon} color="onPrimary" weight="fill" />
+          </View>
+        )}
+      </View>
+      <Text variant="secondary">
+        <Text variant="secondaryStrong">{`${formatAvailability(t, helpline)}. `}</Text>
+        <Text variant="secondary" color="textMuted">
+          {helpline.description}
+        </Text>
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  headerTexts: { flex: 1 },
+  callIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.primary,
+  },
+}));

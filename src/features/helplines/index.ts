@@ -1,0 +1,2 @@
+export { HelplineRow } from './helpline-row';
+export { HelplinesScreen } from './helplines-screen';
