@@ -1,0 +1,1 @@
+export { SelfTestScreen as default } from '@/features/self-test';
