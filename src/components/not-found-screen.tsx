@@ -1,24 +1,22 @@
-import { router } from 'expo-router';
 import { SignpostIcon } from 'phosphor-react-native/src/icons/Signpost';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDistrict } from '@/hooks/use-district';
-import { ROUTES } from '@/navigation/routes';
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen/screen';
 
 export function NotFoundScreen({ isProvider }: { isProvider?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const startRoute = useDistrict() ? ROUTES.home : ROUTES.welcome;
+  const { resetToStart } = useScreenNavigation();
   const messageKey = isProvider ? 'provider.notFound' : 'common.notFound';
   const title = t(`${messageKey}.title`);
 
   return (
     <Screen topBar={{ title }}>
       <EmptyState icon={SignpostIcon} tone="primary" title={title} message={t(`${messageKey}.message`)}>
-        <Button label={t('common.goHome')} onPress={() => router.dismissTo(startRoute)} />
+        <Button label={t('common.goHome')} onPress={resetToStart} />
       </EmptyState>
     </Screen>
   );

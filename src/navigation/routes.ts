@@ -5,7 +5,6 @@ import type { CountryCode } from '@/domain/country';
 import { isResidentialHelpType, type HelpType } from '@/domain/help-type';
 
 export const ROUTES = {
-  welcome: '/welcome',
   home: '/',
   guides: '/guides',
   saved: '/saved',

@@ -1,14 +1,15 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen/screen';
 
-export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function RenderErrorScreen(): ReactNode {
   const { t } = useTranslation();
+  const { resetToStart } = useScreenNavigation();
 
   return (
     <Screen>
@@ -18,7 +19,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title={t('shell.renderError.title')}
         message={t('shell.renderError.message')}
       >
-        <Button label={t('common.goHome')} onPress={retry} />
+        <Button label={t('common.goHome')} onPress={resetToStart} />
       </EmptyState>
     </Screen>
   );

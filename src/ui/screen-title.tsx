@@ -7,6 +7,7 @@ import { SPACING } from './tokens';
 import { calculateMaxHeadingSize } from './typography';
 
 const LONG_TITLE_LENGTH = 44;
+const LONG_TITLE_LENGTH_BESIDE_BADGE = 30;
 
 type ScreenTitleProps = {
   title: string;
@@ -19,7 +20,7 @@ type ScreenTitleProps = {
 
 export function ScreenTitle({ title, subtitle, badge, actions }: ScreenTitleProps): ReactNode {
   const { contentWidth, isStacked, textScale } = useTheme();
-  const isLongTitle = title.length * textScale > LONG_TITLE_LENGTH;
+  const isLongTitle = title.length * textScale > (badge ? LONG_TITLE_LENGTH_BESIDE_BADGE : LONG_TITLE_LENGTH);
 
   return (
     <View style={styles.row}>

@@ -53,6 +53,12 @@ test('does not warn when the dataset is exactly twelve months old', async () => 
   expect(screen.queryByText('Adresář je starší než rok')).not.toBeOnTheScreen();
 });
 
+test('explains zeros that come from gaps in the data', async () => {
+  await renderApp({ source: { completeHelpTypes: [] } });
+
+  expect(screen.getByText(/^Většinu zdejších služeb/)).toBeOnTheScreen();
+});
+
 test('labels the sample dataset', async () => {
   await renderApp({ isSample: true });
 

@@ -18,6 +18,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen/screen';
 import { Section } from '@/ui/section';
 
+import { CoverageNotice } from './coverage-notice';
 import { DueFollowUps } from './due-follow-ups';
 import { HelpTypeGrid } from './help-type-grid';
 import { HomeHeader } from './home-header';
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactNode {
   const district = useDistrict();
   if (!district) return null;
 
-  const { dataDate } = dataset.directories[district.countryCode].country;
+  const { country } = dataset.directories[district.countryCode];
 
   return (
     <Screen hero={<HomeHeader district={district} />} statusBarColor="header">
@@ -45,17 +46,18 @@ export function HomeScreen(): ReactNode {
           onPress={() => openRoute(ROUTES.helplines)}
         />
       </Card>
-      {isStale(dataDate, now) && (
+      {isStale(country.dataDate, now) && (
         <Notice
           tone="warning"
           icon={ClockCountdownIcon}
           title={t('home.staleData.title')}
-          message={t('home.staleData.message', { date: formatDate(dataDate) })}
+          message={t('home.staleData.message', { date: formatDate(country.dataDate) })}
         />
       )}
       <DueFollowUps />
       <Section title={t('home.helpTypesTitle')}>
         <SampleDataLabel />
+        <CoverageNotice country={country} district={district} />
         <HelpTypeGrid district={district} />
         <HomesCard district={district} />
       </Section>

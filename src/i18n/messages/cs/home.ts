@@ -5,6 +5,8 @@ export const home = {
   urgent: { title: 'Péče přišla náhle?', subtitle: 'První kroky a linky pomoci' },
   helpTypesTitle: 'S čím potřebujete pomoci?',
   nearbyCount: '{{total}} v okolí',
+  coverageGap:
+    'Většinu zdejších služeb zatím v adresáři nemáme. Klepněte i tam, kde je nula: poradíme, kde hledat.',
   staleData: {
     title: 'Adresář je starší než rok',
     message: 'Údaje jsou k {{date}}. Ověřte si je u poskytovatele a aktualizujte aplikaci.',

@@ -8,6 +8,8 @@ export const home: Translation<typeof cs.home> = {
   urgent: { title: 'Prišlo to náhle?', subtitle: 'Prvé kroky a linky pomoci' },
   helpTypesTitle: 'S čím potrebujete pomôcť?',
   nearbyCount: '{{total}} v okolí',
+  coverageGap:
+    'Väčšinu tunajších služieb zatiaľ v adresári nemáme. Ťuknite aj tam, kde je nula: poradíme, kde hľadať.',
   staleData: {
     title: 'Adresár je starší ako rok',
     message: 'Údaje sú k {{date}}. Overte si ich u poskytovateľa a aktualizujte aplikáciu.',
