@@ -6,6 +6,7 @@ import { HELP_TYPE_APPEARANCE } from '@/components/help-type-badge';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { SampleDataLabel } from '@/components/sample-data-label';
 import { SaveButton } from '@/components/save-button';
+import { NoteEditor, ShareProviderButton, TrackingLink } from '@/features/saved';
 import { useRouteProvider } from '@/hooks/use-route-provider';
 import { formatHelpsWith } from '@/i18n/format-provider';
 import { Screen } from '@/ui/screen/screen';
@@ -29,12 +30,15 @@ export function ProviderScreen(): ReactNode {
 
   const { provider, isDelisted } = resolvedProvider;
   const organisation = provider.organisation === provider.name ? null : provider.organisation;
+  const actions = (
+    <>
+      <ShareProviderButton provider={provider} isDelisted={isDelisted} />
+      <SaveButton provider={provider} />
+    </>
+  );
 
   return (
-    <Screen
-      topBar={{ title: provider.name, actions: <SaveButton provider={provider} /> }}
-      footer={<ContactButton provider={provider} />}
-    >
+    <Screen topBar={{ title: provider.name, actions }} footer={<ContactButton provider={provider} />}>
       <TagList>
         {provider.types.map((helpType) => (
           <Tag
@@ -56,7 +60,11 @@ export function ProviderScreen(): ReactNode {
         <Text>{formatHelpsWith(t, provider)}</Text>
         <ContactDetails provider={provider} />
         <ServiceDetails provider={provider} />
+      </Section>
+      <Section title={t('saved.note.sectionTitle')}>
+        <TrackingLink provider={provider} />
         <CallQuestionsLink provider={provider} />
+        <NoteEditor provider={provider} />
       </Section>
       <OtherSites provider={provider} />
       <SourceCredit provider={provider} />

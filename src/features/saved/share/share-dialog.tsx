@@ -1,0 +1,79 @@
+import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { CheckboxRow } from '@/ui/checkbox-row';
+import { Dialog } from '@/ui/dialog';
+import { Notice } from '@/ui/notice';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+import type { ResolvedItem } from '../resolved-item';
+import { hasPersonalData } from './shared-document';
+import { useShareActions } from './use-share-actions';
+
+type ShareDialogProps = { scope: 'provider' | 'list'; items: ResolvedItem[]; onClose: () => void };
+
+/** Stays open until its action settles, because iOS closes a system sheet with the modal that presented it. */
+export function ShareDialog({ scope, items, onClose }: ShareDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [isPersonalDataIncluded, setIsPersonalDataIncluded] = useState(false);
+  const [status, setStatus] = useState<'idle' | 'pending' | 'print_failed'>('idle');
+  const { shareItems, printItems } = useShareActions({ isPersonalDataIncluded });
+  const errorMessage = status === 'print_failed' ? t('saved.share.printFailed') : null;
+  useAnnouncement(errorMessage);
+
+  async function handleShare(): Promise<void> {
+    setStatus('pending');
+    await shareItems(items);
+    onClose();
+  }
+
+  async function handlePrint(): Promise<void> {
+    setStatus('pending');
+    try {
+      await printItems(items);
+      onClose();
+    } catch {
+      setStatus('print_failed');
+    }
+  }
+
+  return (
+    <Dialog
+      title={t(`saved.share.${scope}`)}
+      message={t(`saved.share.messages.${scope}`)}
+      onDismiss={onClose}
+    >
+      {items.some(hasPersonalData) && (
+        <Card>
+          <CheckboxRow
+            title={t('saved.share.includeNotes.title')}
+            subtitle={t('saved.share.includeNotes.subtitle')}
+            isChecked={isPersonalDataIncluded}
+            onPress={() => setIsPersonalDataIncluded(!isPersonalDataIncluded)}
+          />
+        </Card>
+      )}
+      <Button
+        icon={ShareNetworkIcon}
+        label={t('saved.share.send')}
+        isDisabled={status === 'pending'}
+        onPress={handleShare}
+      />
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      {scope === 'list' && (
+        <Button
+          variant="tonal"
+          icon={PrinterIcon}
+          label={t('saved.share.print')}
+          isDisabled={status === 'pending'}
+          onPress={handlePrint}
+        />
+      )}
+      <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}
