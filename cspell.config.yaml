@@ -11,7 +11,7 @@ minWordLength: 2
 
 files:
   - content/{cz,sk}/**/*.{md,yaml}
-  - content/self-test.yaml
+  - content/*.yaml
   - src/i18n/messages/{cs,sk}/**/*.ts
 
 dictionaryDefinitions:
@@ -24,11 +24,11 @@ languageSettings:
   - languageId: '*'
     locale: cs
     dictionaries: [words-cs]
-    ignoreRegExpList: ['/^ *sk: .*/gm']
+    ignoreRegExpList: ['/^( *)sk: .*(\n\1 .*)*/gm']
   - languageId: '*'
     locale: sk
     dictionaries: [words-sk]
-    ignoreRegExpList: ['/^ *cs: .*/gm']
+    ignoreRegExpList: ['/^( *)cs: .*(\n\1 .*)*/gm']
 
 patterns:
   - name: url
@@ -41,6 +41,8 @@ patterns:
     pattern: /^[ -]*[a-z][\w.]*:(?=\s)/gm
   - name: yaml-identifier
     pattern: /^[ -]*(id|kind|source|unit|weights):.*|\b(true|false|null)$/gm
+  - name: synonym-target
+    pattern: /^ *- \w+\/[\w-]+$/gm
   - name: yaml-comment
     pattern: /(^|\s)#.*/gm
   - name: front-matter-key
@@ -58,14 +60,14 @@ patterns:
 
 ignoreRegExpList: [url, placeholder, roman-numeral]
 
-# content/self-test.yaml has both languages, so the spellcheck script checks it again with --locale sk.
+# content/*.yaml have both languages, so the spellcheck script checks them again with --locale sk.
 overrides:
-  - filename: [content/cz/**, content/self-test.yaml, src/i18n/messages/cs/**]
+  - filename: [content/cz/**, content/*.yaml, src/i18n/messages/cs/**]
     language: cs
   - filename: [content/sk/**, src/i18n/messages/sk/**]
     language: sk
   - filename: '**/*.yaml'
-    ignoreRegExpList: [yaml-key, yaml-identifier, yaml-comment]
+    ignoreRegExpList: [yaml-key, yaml-identifier, yaml-comment, synonym-target]
   - filename: '**/*.md'
     ignoreRegExpList: [front-matter-key, article-markup]
   - filename: '**/*.ts'

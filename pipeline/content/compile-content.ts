@@ -11,9 +11,12 @@ import { RateTableSchema } from '@/domain/rate';
 
 import type { CountryContext } from './article-context';
 import { compileArticle } from './compile-article';
+import { compileSynonyms } from './compile-synonyms';
 import { ContentError } from './content-error';
 import { readYamlFile } from './parse-yaml';
 import { insertNoBreakSpaces } from './typography';
+import { buildContentIndex } from '../output/build-content-index';
+import { buildVocabulary } from '../output/build-word-index';
 
 const DEFAULT_CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
 
@@ -61,13 +64,20 @@ function compileArticles(directory: string, country: Omit<CountryContext, 'artic
   return ARTICLE_TOPICS.flatMap((topic) => articles.filter((article) => article.topic === topic));
 }
 
-function compileCountry(contentDirectory: string, countryCode: CountryCode): CountryContent {
+type CompiledCountry = Omit<CountryContent, 'vocabulary'>;
+
+function compileCountry(contentDirectory: string, countryCode: CountryCode): CompiledCountry {
   const directory = path.join(contentDirectory, countryCode.toLowerCase());
   const rateTable = readYamlFile(RateTableSchema, path.join(directory, 'rates.yaml'));
   const helplines = compileHelplines(path.join(directory, 'helplines.yaml'));
   const helplineIds = helplines.map((helpline) => helpline.id);
   const articles = compileArticles(path.join(directory, 'articles'), { countryCode, rateTable, helplineIds });
-  return { articles, helplines, rateTable };
+  return { articles, helplines, rateTable, searchIndex: buildContentIndex(articles, helplines) };
+}
+
+function addVocabulary(country: CompiledCountry, synonymPhrases: string[]): CountryContent {
+  const titles = country.articles.flatMap(({ title, summary }) => [title, summary]);
+  return { ...country, vocabulary: buildVocabulary([...synonymPhrases, ...titles]) };
 }
 
 function compileLocalizedText({ cs, sk }: LocalizedText): LocalizedText {
@@ -86,8 +96,19 @@ function compileQuizQuestions(filePath: string): QuizQuestion[] {
 
 /** Throws a ContentError with the file and line of the first fault. */
 export function compileContent(contentDirectory = DEFAULT_CONTENT_DIRECTORY): Content {
+  const czechContent = compileCountry(contentDirectory, 'CZ');
+  const slovakContent = compileCountry(contentDirectory, 'SK');
+  const { table, czechPhrases, slovakPhrases } = compileSynonyms(
+    path.join(contentDirectory, 'synonyms.yaml'),
+    [czechContent.searchIndex, slovakContent.searchIndex],
+  );
+
   return {
-    countries: { CZ: compileCountry(contentDirectory, 'CZ'), SK: compileCountry(contentDirectory, 'SK') },
+    countries: {
+      CZ: addVocabulary(czechContent, [...czechPhrases, ...slovakPhrases]),
+      SK: addVocabulary(slovakContent, [...slovakPhrases, ...czechPhrases]),
+    },
+    synonyms: table,
     quizQuestions: compileQuizQuestions(path.join(contentDirectory, 'self-test.yaml')),
   };
 }

@@ -9,6 +9,8 @@ import { getUniqueValues, groupItems } from '../collections';
 import type { Municipality } from '../municipality';
 import { buildListings } from './build-listings';
 import { buildMunicipalityTable, buildPostalCodeIndex } from './build-location-indexes';
+import { buildProviderIndex } from './build-provider-index';
+import { buildVocabulary } from './build-word-index';
 import { countProviders, createHelpTypeCounts } from './count-providers';
 
 export type DirectoryInput = {
@@ -26,6 +28,9 @@ export function buildDirectory(input: DirectoryInput): Directory {
   const { countryCode, districts, providers, municipalities } = input;
   const collator = new Intl.Collator(COUNTRY_LOCALES[countryCode], { numeric: true });
   const providersByDistrictId = groupItems(providers, (provider) => provider.districtIds);
+  const listingsByDistrictId = Object.fromEntries(
+    districts.map(({ id }) => [id, buildListings(providersByDistrictId.get(id) ?? [], id, collator)]),
+  );
 
   return {
     country: buildCountry(input),
@@ -33,14 +38,14 @@ export function buildDirectory(input: DirectoryInput): Directory {
       (left, right) =>
         collator.compare(left.regionName, right.regionName) || collator.compare(left.name, right.name),
     ),
-    listingsByDistrictId: Object.fromEntries(
-      districts.map(({ id }) => [id, buildListings(providersByDistrictId.get(id) ?? [], id, collator)]),
-    ),
+    listingsByDistrictId,
     districtIdByProviderId: Object.fromEntries(
       providers.flatMap(({ id, districtIds: [districtId] }) => (districtId ? [[id, districtId]] : [])),
     ),
     municipalities: buildMunicipalityTable(municipalities, collator),
     districtIdsByPostalCode: buildPostalCodeIndex(municipalities, providers),
+    searchIndex: buildProviderIndex(districts, listingsByDistrictId),
+    vocabulary: buildVocabulary(providers.flatMap(({ name, town }) => [name, town])),
   };
 }
 

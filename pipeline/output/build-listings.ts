@@ -1,5 +1,5 @@
 import type { Listing } from '@/domain/dataset';
-import type { Provider } from '@/domain/provider';
+import type { Provider, Site } from '@/domain/provider';
 import { parseSearchTerms } from '@/domain/text-match';
 
 import { getUniqueValues, groupItems } from '../collections';
@@ -54,10 +54,14 @@ function getSortName({ provider }: Listing): string {
   return provider.name.replace(/^\p{P}+/u, '');
 }
 
+/** Returns the site that the district's row shows, and the provider's other sites in that district. */
+export function listSearchableSites(provider: Provider, districtId: string): Site[] {
+  return provider.sites.filter((site, index) => index === 0 || site.districtId === districtId);
+}
+
 function buildSearchKey(provider: Provider, districtId: string): string {
-  const siteTexts = provider.sites
-    .filter((site, index) => index === 0 || site.districtId === districtId)
-    .flatMap((site) => [site.name, site.town, site.street]);
+  const sites = listSearchableSites(provider, districtId);
+  const siteTexts = sites.flatMap((site) => [site.name, site.town, site.street]);
   const text = [provider.name, provider.organisation, ...siteTexts, provider.registryId].join(' ');
   return getUniqueValues(parseSearchTerms(text)).join(' ');
 }

@@ -10,9 +10,9 @@ import { formatSummary } from '@/i18n/format-provider';
 import { getProviderRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
+import { HighlightedText } from '@/ui/highlighted-text';
 import { Icon } from '@/ui/icon';
 import { Tag, TagList } from '@/ui/tag';
-import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -20,38 +20,54 @@ import { Touchable } from '@/ui/touchable';
 import { CallIconButton } from './call-button';
 import { SaveButton } from './save-button';
 
-type ProviderCardProps = { listing: Listing; districtId: string };
+type ProviderCardProps = {
+  listing: Listing;
+  districtId: string;
+  /** A line below the name, for a list that mixes help types. */
+  subtitle?: string;
+  /** Replaces the listing's, for a list that mixes districts. */
+  locationText?: string;
+};
 
 export const ProviderCard = memo(function ProviderCard({
   listing,
   districtId,
+  subtitle,
+  locationText = listing.locationText,
 }: ProviderCardProps): ReactNode {
   const { t } = useTranslation();
   const { isNarrow, textScale } = useTheme();
   const { openRoute } = useScreenNavigation();
-  const { provider, locationText } = listing;
+  const { provider } = listing;
   const [phone] = provider.phones;
-  const summary = formatSummary(t, provider);
+  const fullSummary = formatSummary(t, provider);
+  // A provider without target groups is summarised by its type, which the subtitle may already name.
+  const summary = subtitle?.includes(fullSummary) ? undefined : fullSummary;
   const tags = listTags(t, listing);
 
   // The buttons are siblings of the row, because VoiceOver cannot reach a nested control.
   return (
     <Card style={[styles.card, !isNarrow && styles.row]}>
       <Touchable
-        label={[provider.name, locationText, summary, ...tags].join(', ')}
+        label={[provider.name, subtitle, locationText, summary, ...tags].filter(Boolean).join(', ')}
         onPress={() => openRoute(getProviderRoute({ providerId: provider.id, districtId }))}
         style={[styles.content, isNarrow ? styles.contentAboveActions : styles.contentBesideActions]}
       >
-        <Text variant="bodyStrong">{provider.name}</Text>
+        <HighlightedText variant="bodyStrong">{provider.name}</HighlightedText>
+        {subtitle !== undefined && (
+          <HighlightedText variant="secondaryStrong" color="primary">
+            {subtitle}
+          </HighlightedText>
+        )}
         <View style={styles.location}>
           <View style={{ paddingTop: 2 * textScale }}>
             <Icon glyph={MapPinIcon} size={16 * textScale} />
           </View>
-          <Text variant="secondary" color="textMuted" style={styles.locationText}>
+          <HighlightedText variant="secondary" color="textMuted" style={styles.locationText}>
             {locationText}
-          </Text>
+          </HighlightedText>
         </View>
-        <Text variant="secondary">{summary}</Text>
+        {summary !== undefined && <HighlightedText variant="secondary">{summary}</HighlightedText>}
         {tags.length > 0 && (
           <TagList>
             {tags.map((tag) => (

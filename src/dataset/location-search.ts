@@ -1,8 +1,13 @@
 import type { Directory, DistrictSummary } from '@/domain/dataset';
 import { getMatchRank, MATCH_RANK, parseSearchTerms } from '@/domain/text-match';
 
+import { sortByScore } from './sort-by-score';
+
 const MAX_MUNICIPALITY_COUNT = 50;
 const POSTAL_AREA_LENGTH = 3;
+const SPACED_POSTAL_CODE = /\b(\d{3})\s(\d{1,2})\b/;
+const NUMBER = /^\d+$/;
+const POSTAL_CODE_BESIDE_NAME = /^\d{3,5}$/;
 
 export type LocationMatches = {
   isPostalCodeQuery: boolean;
@@ -11,36 +16,64 @@ export type LocationMatches = {
   hasMoreMunicipalities: boolean;
 };
 
-/** Finds districts by their name, by a municipality's name or by a postal code. */
+/** Removes the space from a postal code in `query`, which makes it one term. */
+export function joinPostalCode(query: string): string {
+  return query.replace(SPACED_POSTAL_CODE, '$1$2');
+}
+
+/** Finds districts by their name, by a municipality's name, by a postal code, or by a postal code with its town. */
 export function searchLocations(directory: Directory, query: string): LocationMatches {
-  const terms = parseSearchTerms(query);
-  const districtsByPopulation = [...directory.districts].sort(
-    (first, second) => second.population - first.population,
-  );
+  const terms = parseSearchTerms(joinPostalCode(query));
+  const districts = [...directory.districts].sort((first, second) => second.population - first.population);
 
   const digits = terms.join('');
-  if (/^\d{1,5}$/.test(digits)) {
-    const districtIds = findDistrictIdsByPostalCode(directory, digits);
-    const districts = districtsByPopulation.filter((district) => districtIds.has(district.id));
-    return { isPostalCodeQuery: true, districts, municipalities: [], hasMoreMunicipalities: false };
-  }
+  if (/^\d{1,5}$/.test(digits)) return searchPostalCode(directory, districts, digits);
 
-  const districtIndexes = rankSearchKeys(
-    districtsByPopulation.map((district) => district.searchKey),
-    terms,
-  );
+  // No name has a number, but an address does: "Praha 6", "280 02 Kolín 2".
+  const words = terms.filter((term) => !NUMBER.test(term));
+  const nameTerms = words.length > 0 ? words : terms;
+  const postalCode = terms.find((term) => POSTAL_CODE_BESIDE_NAME.test(term));
+  const postalMatches = postalCode === undefined ? null : searchPostalCode(directory, districts, postalCode);
+  if (!postalMatches?.districts.length) return searchNames(directory, districts, nameTerms);
+
+  const nameMatches = searchNames(directory, postalMatches.districts, nameTerms);
+  return nameMatches.districts.length + nameMatches.municipalities.length > 0 ? nameMatches : postalMatches;
+}
+
+/** Searches the names of `districts` and of their municipalities. */
+function searchNames(directory: Directory, districts: DistrictSummary[], terms: string[]): LocationMatches {
   const { names, districtIds, searchKeys } = directory.municipalities;
-  const municipalityIndexes = rankSearchKeys(searchKeys, terms);
+  const districtsById = new Map<string | undefined, DistrictSummary>(
+    districts.map((district) => [district.id, district]),
+  );
+  const districtKeys = districts.map((district) => district.searchKey);
+  const municipalityIndexes = rankSearchKeys(searchKeys, terms).filter((index) =>
+    districtsById.has(districtIds[index]),
+  );
 
   return {
     isPostalCodeQuery: false,
-    districts: districtIndexes.flatMap((index) => districtsByPopulation[index] ?? []),
+    districts: rankSearchKeys(districtKeys, terms).flatMap((index) => districts[index] ?? []),
     municipalities: municipalityIndexes.slice(0, MAX_MUNICIPALITY_COUNT).flatMap((index) => {
       const name = names[index];
-      const district = directory.districts.find(({ id }) => id === districtIds[index]);
+      const district = districtsById.get(districtIds[index]);
       return name && district ? { name, district } : [];
     }),
     hasMoreMunicipalities: municipalityIndexes.length > MAX_MUNICIPALITY_COUNT,
+  };
+}
+
+function searchPostalCode(
+  directory: Directory,
+  districts: DistrictSummary[],
+  digits: string,
+): LocationMatches {
+  const districtIds = findDistrictIdsByPostalCode(directory, digits);
+  return {
+    isPostalCodeQuery: true,
+    districts: districts.filter((district) => districtIds.has(district.id)),
+    municipalities: [],
+    hasMoreMunicipalities: false,
   };
 }
 
@@ -57,9 +90,11 @@ function findDistrictIdsByPostalCode({ districtIdsByPostalCode }: Directory, dig
 
 /** Returns the indexes of the matching keys: best rank first, then in their original order. */
 function rankSearchKeys(searchKeys: string[], terms: string[]): number[] {
-  return searchKeys
-    .map((searchKey, index) => ({ index, rank: getMatchRank(searchKey, terms) }))
-    .filter(({ rank }) => rank !== MATCH_RANK.none)
-    .sort((first, second) => second.rank - first.rank || first.index - second.index)
-    .map(({ index }) => index);
+  const matchIndexes: number[] = [];
+  const ranks = searchKeys.map((searchKey, index) => {
+    const rank = getMatchRank(searchKey, terms);
+    if (rank !== MATCH_RANK.none) matchIndexes.push(index);
+    return rank;
+  });
+  return sortByScore(matchIndexes, ranks);
 }

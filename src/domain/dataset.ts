@@ -4,6 +4,7 @@ import type { DataSource } from './data-source';
 import type { CountedDistrict } from './district';
 import type { HelpType } from './help-type';
 import type { Provider } from './provider';
+import type { ProviderIndex, Vocabulary } from './search-index';
 
 export type Country = {
   code: CountryCode;
@@ -46,6 +47,8 @@ export type Directory = {
   districtIdByProviderId: Record<string, string>;
   municipalities: MunicipalityTable;
   districtIdsByPostalCode: Record<string, string[]>;
+  searchIndex: ProviderIndex;
+  vocabulary: Vocabulary;
 };
 
 /**

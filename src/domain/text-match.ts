@@ -15,13 +15,33 @@ export function parseSearchTerms(query: string): string[] {
   return searchKey === '' ? [] : searchKey.split(' ');
 }
 
-/** Ranks how well `searchKey` matches all of `terms`, in any order. */
+/** Ranks the best word of `searchKey` against `term`. The picker, the list filter and search all match with it. */
+export function getTermRank(searchKey: string, term: string): MatchRank {
+  let rank: MatchRank = MATCH_RANK.none;
+  for (let start = searchKey.indexOf(term); start !== -1; start = searchKey.indexOf(term, start + 1)) {
+    const end = start + term.length;
+    const isWordStart = start === 0 || searchKey[start - 1] === ' ';
+    const isKeyEnd = end === searchKey.length;
+    if (isWordStart && (isKeyEnd || searchKey[end] === ' ')) return MATCH_RANK.exact;
+
+    if (isWordStart) rank = MATCH_RANK.wordPrefix;
+    else if (rank === MATCH_RANK.none) rank = MATCH_RANK.substring;
+    if (isKeyEnd) break;
+  }
+  return rank;
+}
+
+/** Ranks how well `searchKey` matches all of `terms`, in any order. An exact match has no further word. */
 export function getMatchRank(searchKey: string, terms: string[]): MatchRank {
-  if (!terms.every((term) => searchKey.includes(term))) return MATCH_RANK.none;
+  let rank: MatchRank = MATCH_RANK.exact;
+  // An iterator for each of thousands of keys would double the time of a keystroke on Hermes.
+  for (let index = 0; index < terms.length && rank !== MATCH_RANK.none; index += 1) {
+    const termRank = getTermRank(searchKey, terms[index] ?? '');
+    if (termRank < rank) rank = termRank;
+  }
+  return rank === MATCH_RANK.exact && hasOtherWords(searchKey, terms) ? MATCH_RANK.wordPrefix : rank;
+}
 
-  const words = searchKey.split(' ');
-  if (words.every((word) => terms.includes(word))) return MATCH_RANK.exact;
-
-  const isWordPrefixMatch = terms.every((term) => words.some((word) => word.startsWith(term)));
-  return isWordPrefixMatch ? MATCH_RANK.wordPrefix : MATCH_RANK.substring;
+function hasOtherWords(searchKey: string, terms: string[]): boolean {
+  return searchKey.split(' ').some((word) => !terms.includes(word));
 }

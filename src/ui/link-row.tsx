@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from './colors';
+import { HighlightedText } from './highlighted-text';
 import { Icon, type IconGlyph } from './icon';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -45,15 +46,15 @@ export function LinkRow({
       {!isNarrow && leading}
       <View style={styles.texts}>
         <View style={!isStacked && styles.titleLine}>
-          <Text variant={titleVariant} color={titleColor} style={styles.title}>
+          <HighlightedText variant={titleVariant} color={titleColor} style={styles.title}>
             {title}
-          </Text>
+          </HighlightedText>
           {valueText}
         </View>
         {subtitle !== undefined && (
-          <Text variant="secondary" color="textMuted">
+          <HighlightedText variant="secondary" color="textMuted">
             {subtitle}
-          </Text>
+          </HighlightedText>
         )}
         {footnote !== undefined && (
           <Text variant="secondaryStrong" color="primary">

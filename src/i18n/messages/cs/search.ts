@@ -1,3 +1,38 @@
 export const search = {
+  title: 'Hledání',
   placeholder: 'Hledat službu, domov nebo radu',
+  intro: 'Napište vlastními slovy, co řešíte. Můžete přidat i město nebo název služby.',
+  privacy: 'Hledá se jen ve vašem telefonu a dotazy se neukládají.',
+  examplesTitle: 'Zkuste třeba',
+  examples: {
+    bed: 'polohovací postel',
+    carer: 'pečovatelka',
+    money: 'peníze',
+    home: 'domov důchodců',
+    dementia: 'demence',
+    holiday: 'dovolená',
+    hospice: 'hospic',
+    crisis: 'nemůžu dál',
+  },
+  shortcutsTitle: 'Nevíte, co hledat?',
+  helplinesHint: 'Poradí vám a vyslechnou vás',
+  groups: {
+    help_type: 'Druhy pomoci',
+    article: 'Rady a návody',
+    calculator: 'Kalkulačky',
+    helpline: 'Linky pomoci',
+    district: 'Služby ve vašem okrese',
+    neighbours: 'Služby v sousedních okresech',
+    country: 'Služby v ostatních okresech',
+  },
+  showAll: 'Zobrazit vše ({{total}})',
+  suggestion: {
+    title: 'Myslíte „{{query}}“?',
+    message: 'Přesně to, co píšete, jsme nenašli. Ukazujeme výsledky pro „{{query}}“.',
+  },
+  partialMatch: 'Všem slovům najednou nic neodpovídá. Toto souvisí aspoň s částí dotazu.',
+  noMatch: {
+    title: 'Nic jsme nenašli',
+    message: 'Zkuste méně slov, jiné slovo nebo název nejbližšího města.',
+  },
 } as const;

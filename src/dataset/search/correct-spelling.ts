@@ -1,0 +1,47 @@
+import type { Vocabulary } from '@/domain/search-index';
+
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
+
+/** Returns the spelling of the known word nearest to the normalised `word`. Earlier words win a tie. */
+export function correctSpelling(word: string, vocabularies: Vocabulary[]): string | undefined {
+  if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return undefined;
+
+  let maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  let nearestSpelling: string | undefined;
+  for (const { searchKeys, spellings } of vocabularies) {
+    searchKeys.forEach((searchKey, index) => {
+      // The first letter is rarely mistyped, and comparing it skips most of the vocabulary.
+      if (searchKey[0] !== word[0] || Math.abs(searchKey.length - word.length) > maxDistance) return;
+
+      while (maxDistance > 0 && isWithinEditDistance(word, searchKey, maxDistance)) {
+        nearestSpelling = spellings[index];
+        maxDistance -= 1;
+      }
+    });
+  }
+  return nearestSpelling;
+}
+
+/** An edit replaces, inserts or deletes a letter, or transposes two adjacent letters. */
+function isWithinEditDistance(first: string, second: string, maxDistance: number): boolean {
+  if (first === second) return true;
+  if (maxDistance === 0) return false;
+
+  let index = 0;
+  while (first[index] === second[index]) index += 1;
+
+  const isRestWithinDistance = (firstOffset: number, secondOffset: number): boolean =>
+    isWithinEditDistance(
+      first.slice(index + firstOffset),
+      second.slice(index + secondOffset),
+      maxDistance - 1,
+    );
+  const isTransposition = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    isRestWithinDistance(1, 1) ||
+    isRestWithinDistance(0, 1) ||
+    isRestWithinDistance(1, 0) ||
+    (isTransposition && isRestWithinDistance(2, 2))
+  );
+}

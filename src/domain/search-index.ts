@@ -1,0 +1,66 @@
+import type { LinkTarget } from './article';
+
+/** A posting is `entryIndex * POSTING_BASE + weight`. */
+export const POSTING_BASE = 10;
+
+/** The weight of a word by the field that holds it. Each is below `POSTING_BASE`. */
+export const FIELD_WEIGHTS = {
+  // A location outweighs a name: "hospic brno" asks for Brno, not for "Charita Brno" in Jihlava.
+  town: 9,
+  district: 7,
+  name: 6,
+  organisation: 4,
+  address: 1,
+
+  title: 8,
+  summary: 5,
+  heading: 3,
+  repeatedBody: 2,
+  body: 1,
+
+  tag: 1,
+} as const;
+
+export const MAX_SYNONYM_TARGET_COUNT = 12;
+
+/** An inverted index over numbered entries. */
+export type WordIndex = {
+  entryCount: number;
+  /** Normalised words and tags, in code unit order. */
+  words: string[];
+  /** The postings of each word as JSON text, so that a query parses only those that it needs. */
+  postingLists: string[];
+};
+
+/** Its entries are the listings of every district. */
+export type ProviderIndex = WordIndex & {
+  /** A district's listings are the entries from `start` up to `end`, in the same order. */
+  districtRanges: Record<string, { start: number; end: number }>;
+  /** For each entry, the first entry of the same provider. */
+  firstEntryIndexes: number[];
+};
+
+export type SearchTarget = Exclude<LinkTarget, { kind: 'web' }>;
+
+export type ContentIndex = WordIndex & { targets: SearchTarget[] };
+
+/** The words to which a typing error can be corrected, most frequent first. The arrays are parallel. */
+export type Vocabulary = { searchKeys: string[]; spellings: string[] };
+
+export type SynonymTable = {
+  stopWords: string[];
+  /** Search keys without stop words, in code unit order. */
+  phrases: string[];
+  /** For each phrase, its index in `tagGroups`. */
+  groupIndexes: number[];
+  /** What a phrase finds, best first. */
+  tagGroups: string[][];
+};
+
+/** No normalised query contains it, so only a synonym can match a tag. */
+export const TAG_PREFIX = '#';
+
+/** A tag is a word of the index that says what an entry is, or whom it serves. */
+export function createTag(kind: SearchTarget['kind'] | 'group', id: string): string {
+  return `${TAG_PREFIX}${kind}/${id}`;
+}
