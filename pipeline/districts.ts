@@ -4,7 +4,8 @@ import { COUNTRY_CODES } from '@/domain/country';
 import type { District } from '@/domain/district';
 
 import { InputError } from './input-error';
-import { splitList } from './normalizers/text';
+import { parseKey } from './normalizers/scalars';
+import { normalizeText, splitList } from './normalizers/text';
 import { formatProblem } from './problem';
 import { PROJECT_DIRECTORY } from './project-directory';
 import { readCsvTable } from './readers/read-csv-table';
@@ -54,14 +55,14 @@ function readDistrictRows(filePath: string): DistrictRow[] {
 
 function parseDistrict(row: DistrictRow): District {
   const id = row.getCell('id');
-  const countryCode = COUNTRY_CODES.find((code) => code === row.getCell('country_code'));
+  const countryCode = parseKey(row.getCell('country_code'), COUNTRY_CODES);
   if (!countryCode || !LAU_CODE.test(id) || !id.startsWith(countryCode)) {
     throw new InputError(
       `${row.getLocation('id')}: "${id}" is not a LAU code of "${row.getCell('country_code')}".`,
     );
   }
-  const name = row.getCell('name');
-  const regionName = row.getCell('region_name');
+  const name = normalizeText(row.getCell('name'));
+  const regionName = normalizeText(row.getCell('region_name'));
   if (!name || !regionName)
     throw new InputError(`${row.getLocation(name ? 'region_name' : 'name')} is empty.`);
 

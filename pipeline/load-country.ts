@@ -55,7 +55,9 @@ export async function loadCountry(
     directory: buildDirectory({
       ...context,
       providers: sources.flatMap((source) => source.providers),
-      municipalities: municipalityTable?.municipalities ?? deriveMunicipalities(sources),
+      municipalities: municipalityTable?.municipalities.length
+        ? municipalityTable.municipalities
+        : deriveMunicipalities(sources),
       sources: dataSources,
     }),
     sources,

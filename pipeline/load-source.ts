@@ -40,6 +40,9 @@ export async function loadSource(source: Source, context: SourceContext): Promis
   const { id, format, title, publisher, url, licence } = source;
   const imported = await importProviders(filePath, { ...context, format, sourceId: id, dataDate: fileDate });
   const { providers } = imported;
+  if (providers.length === 0 && format !== 'provider_table') {
+    throw new InputError(`${filePath} has no provider of any help type.`);
+  }
   const dataDate = fileDate ?? findNewestDate(providers.map((provider) => provider.updatedAt));
   if (!dataDate || providers.length === 0) return { ...imported, filePath, dataSource: null };
 

@@ -1,5 +1,8 @@
+// Node 20's fetch takes a cut chunked response for a whole one when the server sends "Connection: close".
+import axios from 'axios';
 import fs from 'node:fs';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { toIsoDate } from '@/domain/date';
@@ -15,6 +18,14 @@ export type FetchOptions = {
   onProgress?: (progress: Progress) => void;
 };
 
+const REQUEST_HEADERS = {
+  Accept: '*/*',
+  // Without compression, Content-Length is the size of the file.
+  'Accept-Encoding': 'identity',
+  // The server would close a kept connection while the previous file is being checked.
+  Connection: 'close',
+};
+
 /** Saves `url` as `filePath`, and returns the day of its Last-Modified header, or else today. */
 export async function fetchFile(
   url: string,
@@ -25,21 +36,28 @@ export async function fetchFile(
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, timeoutMs);
   try {
-    // A kept connection would be closed by the server while the previous file is being checked.
-    const response = await fetch(url, { headers: { connection: 'close' }, signal: controller.signal });
-    if (!response.ok) throw new InputError(`the server answered with status ${response.status}.`);
+    const { status, headers, data } = await axios.get<Readable>(url, {
+      headers: REQUEST_HEADERS,
+      responseType: 'stream',
+      proxy: false,
+      validateStatus: null,
+      signal: controller.signal,
+    });
+    if (status !== 200) throw new InputError(`the server answered with status ${status}.`);
 
-    await saveBody(response, filePath, (byteCount) => {
+    const totalByteCount = Number(headers['content-length']) || null;
+    assertWithinSizeLimit(path.basename(filePath), totalByteCount ?? 0);
+    await saveBody(data, filePath, (byteCount) => {
       clearTimeout(timer);
       timer = setTimeout(abortRequest, timeoutMs);
-      onProgress?.({ filePath, byteCount, totalByteCount: getTotalByteCount(response) });
+      onProgress?.({ filePath, byteCount, totalByteCount });
     });
-    return toIsoDate(new Date(Date.parse(response.headers.get('last-modified') ?? '') || Date.now()));
+    return toIsoDate(new Date(Date.parse(String(headers['last-modified'])) || Date.now()));
   } catch (error) {
-    const reason = controller.signal.aborted
-      ? `timeout: no data for ${timeoutMs / 1000} s.`
-      : describeFailure(error);
-    throw new InputError(`${url}: ${reason}`);
+    if (controller.signal.aborted)
+      throw new InputError(`${url}: timeout: no data for ${timeoutMs / 1000} s.`);
+    if (error instanceof InputError) throw new InputError(`${url}: ${error.message}`);
+    throw new InputError(`${url}: the transfer failed: ${getErrorMessage(error)}.`);
   } finally {
     clearTimeout(timer);
     // Releases the connection of a response that was refused before its end.
@@ -48,16 +66,14 @@ export async function fetchFile(
 }
 
 async function saveBody(
-  response: Response,
+  body: Readable,
   filePath: string,
   onChunk: (byteCount: number) => void,
 ): Promise<void> {
-  assertWithinSizeLimit(path.basename(filePath), getTotalByteCount(response) ?? 0);
-
-  async function* readChunks(): AsyncGenerator<Uint8Array> {
+  async function* checkChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
     let byteCount = 0;
-    for await (const chunk of response.body ?? []) {
-      if (byteCount === 0 && Buffer.from(chunk).toString().trimStart().startsWith('<')) {
+    for await (const chunk of chunks) {
+      if (byteCount === 0 && chunk.toString().trimStart().startsWith('<')) {
         throw new InputError('the server sent an HTML page in place of data.');
       }
       byteCount += chunk.length;
@@ -66,17 +82,5 @@ async function saveBody(
       yield chunk;
     }
   }
-  await pipeline(readChunks, fs.createWriteStream(filePath));
-}
-
-/** The Content-Length of a compressed response is not the size of the file. */
-function getTotalByteCount({ headers }: Response): number | null {
-  return headers.has('content-encoding') ? null : Number(headers.get('content-length')) || null;
-}
-
-function describeFailure(error: unknown): string {
-  if (error instanceof InputError) return error.message;
-  // The message of a fetch error is only "fetch failed" or "terminated".
-  const hasCause = typeof error === 'object' && error !== null && 'cause' in error;
-  return `the transfer failed: ${getErrorMessage(hasCause ? error.cause : error)}.`;
+  await pipeline(checkChunks(body), fs.createWriteStream(filePath));
 }

@@ -19,12 +19,12 @@ export const TEXT_RULE: FieldRule<string> = {
   reason: NO_TEXT_REASON,
 };
 export const NAME_RULE: FieldRule<string> = {
-  parse: (text) => normalizeName(text) || null,
+  parse: memoizeParser((text) => normalizeName(text) || null),
   reason: NO_TEXT_REASON,
 };
 export const HOURS_RULE: FieldRule<string> = {
   split: (text) => [text],
-  parse: (text) => normalizeHours(text) || null,
+  parse: memoizeParser((text) => normalizeHours(text) || null),
   reason: NO_TEXT_REASON,
 };
 export const ID_RULE: FieldRule<string> = {
@@ -32,23 +32,23 @@ export const ID_RULE: FieldRule<string> = {
   reason: 'an id holds only letters, digits, hyphens, dots and underscores',
 };
 export const DATE_RULE: FieldRule<string> = {
-  parse: parseDate,
+  parse: memoizeParser(parseDate),
   reason: 'not an unambiguous date; write it as 8. 1. 2027 or 2027-01-08',
 };
 export const COUNT_RULE: FieldRule<number> = { parse: parseCount, reason: 'not a whole number' };
 export const EMAIL_RULE: FieldRule<string> = {
   split: splitEmails,
-  parse: parseEmail,
+  parse: memoizeParser(parseEmail),
   reason: 'not a valid e-mail address',
 };
 export const WEB_RULE: FieldRule<string> = {
   split: splitWebUrls,
-  parse: parseWebUrl,
+  parse: memoizeParser(parseWebUrl),
   reason: 'not a valid web address',
 };
 
 export function createKeyRule<Key extends string>(keys: readonly Key[]): FieldRule<Key> {
-  return { parse: (text) => parseKey(text, keys), reason: `not one of ${keys.join(', ')}` };
+  return { parse: memoizeParser((text) => parseKey(text, keys)), reason: `not one of ${keys.join(', ')}` };
 }
 
 export type CountryRules = {
@@ -59,12 +59,25 @@ export type CountryRules = {
 
 export function createCountryRules(countryCode: CountryCode, districts: District[]): CountryRules {
   return {
-    district: { parse: createDistrictParser(districts), reason: `not a district of ${countryCode}` },
+    district: {
+      parse: memoizeParser(createDistrictParser(districts)),
+      reason: `not a district of ${countryCode}`,
+    },
     postalCode: { parse: (text) => parsePostalCode(text, countryCode), reason: 'not a postal code' },
     phones: {
       split: splitPhones,
-      parse: (text) => parsePhones(text, countryCode),
+      parse: memoizeParser((text) => parsePhones(text, countryCode)),
       reason: 'not a valid phone number',
     },
+  };
+}
+
+/** Each site of a provider repeats its contacts and hours, which are the slowest values to parse. */
+function memoizeParser<T>(parse: FieldRule<T>['parse']): FieldRule<T>['parse'] {
+  const resultsByText = new Map<string, T | null>();
+  return (text) => {
+    const result = resultsByText.get(text) ?? parse(text);
+    resultsByText.set(text, result);
+    return result;
   };
 }

@@ -2,7 +2,8 @@ import { normalizeText } from './text';
 
 /** The Czech and Slovak abbreviations, from Monday. */
 const DAY_NAMES = [['po'], ['út', 'ut'], ['st'], ['čt', 'št'], ['pá', 'pi'], ['so'], ['ne']];
-const DAY_LINE = /^(\p{L}{2}):? ([^-–,].*)$/u;
+/** Other text may follow the preposition `po`, as in `po dohodě`. */
+const DAY_LINE = /^(\p{L}{2}):? ((?:od )?\d.*|zavřeno|zatvorené|nepřetržitě|nepretržite)$/iu;
 const TIME_RANGE = /\b0?(\d{1,2}:\d{2}) ?[-–] ?0?(\d{1,2}:\d{2})/g;
 /** The Czech registry appends a note to a range with a dash. The note ends at the next range. */
 const RANGE_NOTE = /(?<=:\d\d–\d\d?:\d\d) - (.+?)\.?(?=, \d\d?:\d\d–\d\d?:\d\d(?: - |,|$)|$)/g;

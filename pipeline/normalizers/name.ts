@@ -26,7 +26,7 @@ export function selectSiteName(name: string, organisation: string | null, addres
   const shortName = removeAddressSuffix(name, addressText);
   // What follows a service type and a comma locates the site: `ADOS, Riečna`.
   const [leadingSegment = ''] = name.split(',');
-  const isGeneric = parseSearchTerms(leadingSegment).every((word) => GENERIC_WORDS.has(word));
+  const isGeneric = hasOnlyWords(leadingSegment, (word) => GENERIC_WORDS.has(word));
   const isOrganisationName = [name, shortName].some(
     (text) => getComparisonKey(text) === getComparisonKey(organisation),
   );
@@ -41,6 +41,12 @@ function removeAddressSuffix(name: string, addressText: string): string {
     addressWords.some((addressWord) => addressWord.startsWith(word));
 
   const segments = name.split(',');
-  const lastNameIndex = segments.findLastIndex((segment) => !parseSearchTerms(segment).every(isAddressWord));
+  const lastNameIndex = segments.findLastIndex((segment) => !hasOnlyWords(segment, isAddressWord));
   return segments.slice(0, Math.max(lastNameIndex, 0) + 1).join(',');
+}
+
+/** False for text in another script, which has no search terms. */
+function hasOnlyWords(text: string, isAllowedWord: (word: string) => boolean): boolean {
+  const words = parseSearchTerms(text);
+  return words.length > 0 && words.every(isAllowedWord);
 }

@@ -2,7 +2,7 @@ import { HELP_TYPES, type HelpType } from '@/domain/help-type';
 import { AGE_GROUPS, type Provider, SERVICE_FORMS, type Site, TARGET_GROUPS } from '@/domain/provider';
 
 import type { Problem } from '../problem';
-import { createFieldReader, type FieldReader } from './field-reader';
+import { FieldReader } from './field-reader';
 import {
   COUNT_RULE,
   type CountryRules,
@@ -17,6 +17,11 @@ import {
 } from './field-rules';
 import type { Phone } from './phone';
 import type { SiteRecord } from './site-record';
+
+const HELP_TYPE_RULE = createKeyRule(HELP_TYPES);
+const SERVICE_FORM_RULE = createKeyRule(SERVICE_FORMS);
+const TARGET_GROUP_RULE = createKeyRule(TARGET_GROUPS);
+const AGE_GROUP_RULE = createKeyRule(AGE_GROUPS);
 
 /** The fields of which a provider has one value, however many sites it has. */
 export type SingleValues = {
@@ -52,13 +57,12 @@ export function normalizeRecord(
   rules: CountryRules,
   problems: Problem[],
 ): NormalizedRecord | null {
-  const reader = createFieldReader(record, problems);
-  const { readValue, readList } = reader;
+  const reader = new FieldReader(record, problems);
 
-  const id = readValue('id', ID_RULE);
+  const id = reader.readValue('id', ID_RULE);
   if (!id) return null;
-  const types = readList('help_types', createKeyRule(HELP_TYPES));
-  const updatedAt = readValue('updated_at', DATE_RULE);
+  const types = reader.readList('help_types', HELP_TYPE_RULE);
+  const updatedAt = reader.readValue('updated_at', DATE_RULE);
   const site = readSite(reader, rules);
   if (types.length === 0 || !updatedAt || !site) return null;
 
@@ -67,26 +71,26 @@ export function normalizeRecord(
     types,
     updatedAt,
     site,
-    servedDistrictIds: readList('served_districts', rules.district),
-    phones: readList('phones', rules.phones).flat(),
-    emails: readList('emails', EMAIL_RULE),
-    serviceForms: readList('service_forms', createKeyRule(SERVICE_FORMS)),
-    targetGroups: readList('target_groups', createKeyRule(TARGET_GROUPS)),
-    ageGroups: readList('age_groups', createKeyRule(AGE_GROUPS)),
+    servedDistrictIds: reader.readList('served_districts', rules.district),
+    phones: reader.readList('phones', rules.phones).flat(),
+    emails: reader.readList('emails', EMAIL_RULE),
+    serviceForms: reader.readList('service_forms', SERVICE_FORM_RULE),
+    targetGroups: reader.readList('target_groups', TARGET_GROUP_RULE),
+    ageGroups: reader.readList('age_groups', AGE_GROUP_RULE),
     singleValues: readSingleValues(reader),
     getLocation: record.getLocation,
   };
 }
 
-function readSite({ readValue }: FieldReader, rules: CountryRules): Site | null {
-  const districtId = readValue('district', rules.district);
+function readSite(reader: FieldReader, rules: CountryRules): Site | null {
+  const districtId = reader.readValue('district', rules.district);
   if (!districtId) return null;
-  const name = readValue('name', NAME_RULE);
-  const town = readValue('town', TEXT_RULE);
+  const name = reader.readValue('name', NAME_RULE);
+  const town = reader.readValue('town', TEXT_RULE);
   if (!name || !town) return null;
 
-  const street = readValue('street', TEXT_RULE);
-  const postalCode = readValue('postal_code', rules.postalCode);
+  const street = reader.readValue('street', TEXT_RULE);
+  const postalCode = reader.readValue('postal_code', rules.postalCode);
   const townLine = postalCode ? `${postalCode.slice(0, 3)} ${postalCode.slice(3)} ${town}` : town;
   return {
     name,
@@ -98,19 +102,19 @@ function readSite({ readValue }: FieldReader, rules: CountryRules): Site | null 
   };
 }
 
-function readSingleValues({ readValue, readList }: FieldReader): SingleValues {
+function readSingleValues(reader: FieldReader): SingleValues {
   return {
-    registry_id: readValue('registry_id', TEXT_RULE),
-    official_type: readValue('official_type', TEXT_RULE),
-    organisation: readValue('organisation', NAME_RULE),
-    web: readList('web', WEB_RULE)[0] ?? null,
-    hours: readList('hours', HOURS_RULE)[0] ?? null,
-    target_group_text: readValue('target_group_text', TEXT_RULE),
+    registry_id: reader.readValue('registry_id', TEXT_RULE),
+    official_type: reader.readValue('official_type', TEXT_RULE),
+    organisation: reader.readValue('organisation', NAME_RULE),
+    web: reader.readList('web', WEB_RULE)[0] ?? null,
+    hours: reader.readList('hours', HOURS_RULE)[0] ?? null,
+    target_group_text: reader.readValue('target_group_text', TEXT_RULE),
     // The registries give a service without beds a capacity of 0.
-    capacity: readValue('capacity', COUNT_RULE) || null,
-    summary: readValue('summary', TEXT_RULE),
-    helps_with: readValue('helps_with', TEXT_RULE),
-    waiting_note: readValue('waiting_note', TEXT_RULE),
-    end_date: readValue('end_date', DATE_RULE),
+    capacity: reader.readValue('capacity', COUNT_RULE) || null,
+    summary: reader.readValue('summary', TEXT_RULE),
+    helps_with: reader.readValue('helps_with', TEXT_RULE),
+    waiting_note: reader.readValue('waiting_note', TEXT_RULE),
+    end_date: reader.readValue('end_date', DATE_RULE),
   };
 }

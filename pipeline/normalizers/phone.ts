@@ -21,6 +21,8 @@ const SEPARATOR = new RegExp(
 );
 /** `200 000 185-7`: only the first number is certain. */
 const ALTERNATIVE_ENDINGS = /^([^-–]*?\d{2})(?: ?[-–/,] ?\d{1,4})(?:, ?\d{1,4})*$/;
+/** Such an ending is a range even where its digit would complete the number. */
+const ONE_DIGIT_ENDING = /[-–/] ?\d$/;
 const LEADING_LABEL = /^\p{L}[\p{L} .:]*/u;
 const TRAILING_NOTE = / [-–( ]*\p{L}[^\d]*$/u;
 const SHORT_CODE = /^(112|15[05689]|116\d{3})$/;
@@ -56,7 +58,7 @@ export function parsePhones(text: string, countryCode: CountryCode): Phone[] | n
 
 /** Parses one number, or several that only spaces or slashes separate. */
 function parseNumberSequence(text: string, countryCode: CountryCode): string[] | null {
-  if (!/^[\d +()./–-]+$/.test(text)) return null;
+  if (!/^[\d +()./–-]+$/.test(text) || ONE_DIGIT_ENDING.test(text)) return null;
 
   const digitGroups = text.replace(/[().–-]/g, '').split(/[ /]/);
   const singleNumber = parseNumber(digitGroups.join(''), countryCode);

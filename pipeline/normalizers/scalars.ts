@@ -9,9 +9,9 @@ export function parsePostalCode(text: string, countryCode: CountryCode): string 
   return /^(?!00)\d{5}$/.test(digits) ? digits : null;
 }
 
-/** Parses `1200`, `1 200` and `1200,00`. Refuses `1.200` and `1,200`, which may be fractions. */
+/** Parses `1200` and `1 200`. Refuses `1.200` and `1,200`, which may be fractions. */
 export function parseCount(text: string): number | null {
-  const digits = text.replace(/[.,]00?$/, '').replace(/ (?=\d{3}\b)/g, '');
+  const digits = text.replace(/ (?=\d{3}\b)/g, '');
   return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
 }
 
@@ -22,5 +22,5 @@ export function parseProviderId(text: string): string | null {
 
 export function parseKey<Key extends string>(text: string, keys: readonly Key[]): Key | null {
   const comparisonKey = getComparisonKey(text);
-  return keys.find((key) => key.replaceAll('_', '') === comparisonKey) ?? null;
+  return keys.find((key) => key.toLowerCase().replaceAll('_', '') === comparisonKey) ?? null;
 }

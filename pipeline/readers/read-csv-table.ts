@@ -6,6 +6,7 @@ import {
   type CellRow,
   createTable,
   findHeaderIndex,
+  hasValue,
   MAX_HEADER_ROW_NUMBER,
   type Table,
   type TableLayout,
@@ -17,41 +18,35 @@ export function readCsvTable<Column extends string>(
   filePath: string,
   layout: TableLayout<Column>,
 ): Table<Column> {
+  // The parser expects one kind of line break, but a file edited on two systems mixes them.
   const text = readTextFile(filePath).replace(/\r\n?/g, '\n');
-  const titleLineCount = findHeaderIndex(text.split('\n', MAX_HEADER_ROW_NUMBER), layout);
-  const titleLength = text.split('\n', titleLineCount).reduce((length, line) => length + line.length + 1, 0);
-  const cellRows = parseRows(text.slice(titleLength), titleLineCount, filePath);
+  const firstLines = text.split('\n', MAX_HEADER_ROW_NUMBER);
+  const headerIndex = findHeaderIndex(firstLines, layout);
+  const titleLength = firstLines.slice(0, headerIndex).reduce((length, line) => length + line.length + 1, 0);
 
+  const { data, errors } = Papa.parse<string[]>(text.slice(titleLength), {
+    // Only the header shows the delimiter reliably, because cells hold lists with commas and semicolons.
+    delimiter: Papa.parse(firstLines[headerIndex] ?? '').meta.delimiter,
+    preview: MAX_ROW_COUNT + 1,
+  });
+  if (data.length > MAX_ROW_COUNT) throw new InputError(`${filePath} has more than ${MAX_ROW_COUNT} rows.`);
+
+  const cellRows = data.map((cells, index) => ({ rowNumber: headerIndex + index + 1, cells }));
+  const table = createTable(filePath, cellRows, layout);
+
+  const [error] = errors;
+  if (error)
+    throw new InputError(`${filePath}, row ${headerIndex + (error.row ?? 0) + 1}: ${error.message}.`);
+  if (!text.endsWith('\n')) assertCompleteLastRow(filePath, cellRows);
+  return table;
+}
+
+function assertCompleteLastRow(filePath: string, cellRows: CellRow[]): void {
   const columnCount = cellRows[0]?.cells.length ?? 0;
   const lastRow = cellRows.at(-1);
-  const table = createTable(filePath, cellRows, layout);
-  if (lastRow && lastRow.cells.length < columnCount && !text.endsWith('\n')) {
+  if (lastRow && hasValue(lastRow) && lastRow.cells.length < columnCount) {
     throw new InputError(
       `${filePath}, row ${lastRow.rowNumber}: the file is cut off after ${lastRow.cells.length} of ${columnCount} cells.`,
     );
   }
-  return table;
-}
-
-function parseRows(text: string, titleLineCount: number, filePath: string): CellRow[] {
-  const cellRows: CellRow[] = [];
-  let rowNumber = titleLineCount;
-  let offset = 0;
-
-  Papa.parse<string[]>(text, {
-    skipEmptyLines: true,
-    step: ({ data: cells, errors, meta }) => {
-      // The parser skips empty lines, but a spreadsheet numbers them.
-      for (; text[offset] === '\n'; offset += 1) rowNumber += 1;
-      rowNumber += 1;
-      offset = meta.cursor;
-
-      const quoteError = errors.find((error) => error.type === 'Quotes');
-      if (quoteError) throw new InputError(`${filePath}, row ${rowNumber}: ${quoteError.message}.`);
-      if (cellRows.length > MAX_ROW_COUNT)
-        throw new InputError(`${filePath} has more than ${MAX_ROW_COUNT} rows.`);
-      cellRows.push({ rowNumber, cells });
-    },
-  });
-  return cellRows;
 }

@@ -30,6 +30,6 @@ function parseJson(text: string, filePath: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InputError(`${filePath} is not valid JSON: ${getErrorMessage(error)}`);
+    throw new InputError(`${filePath} is not valid JSON: ${getErrorMessage(error).replace(/\s+/g, ' ')}`);
   }
 }

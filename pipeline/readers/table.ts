@@ -5,6 +5,9 @@ import type { Problem } from '../problem';
 
 export const MAX_HEADER_ROW_NUMBER = 50;
 
+/** A number format adds it to ids, codes and phones: `28002,00`. */
+const ZERO_FRACTION = /^([\d ]+)[.,]00?$/;
+
 export type TableLayout<Column extends string> = {
   /** A name that is listed twice must occur twice. */
   requiredColumns: readonly Column[];
@@ -58,7 +61,9 @@ export function createTable<Column extends string>(
     rows.push({
       getCell: (column, occurrenceIndex = 0) => {
         const columnIndex = indexesByColumn.get(column)?.[occurrenceIndex];
-        return columnIndex === undefined ? '' : (cells[columnIndex] ?? '').trim();
+        return columnIndex === undefined
+          ? ''
+          : (cells[columnIndex] ?? '').trim().replace(ZERO_FRACTION, '$1');
       },
       getLocation: (column) => `${filePath}, row ${rowNumber}, column ${column}`,
     });
@@ -98,6 +103,6 @@ function parseHeader(
     indexesByColumn: new Map(columns.map((column) => [column, findIndexes(column)])),
     problems: isOfficial
       ? optionalColumns.filter(isAbsent).map((value) => ({ location, value, reason: 'the column is absent' }))
-      : unknownColumns.map((value) => ({ location, value, reason: 'unknown column; ignored' })),
+      : unknownColumns.map((value) => ({ location, value, reason: 'unknown column' })),
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { BED_CAPACITY_CODE, DAY_NAMES_BY_CODE, FORMS_BY_CODE } from './code-lists';
-import { CodeSchema } from './schemas';
+import { CodeSchema, TextSchema } from './schemas';
 import { getUniqueValues } from '../../collections';
 import type { SiteRecord } from '../../normalizers/site-record';
 import { normalizeText } from '../../normalizers/text';
@@ -12,7 +12,10 @@ const TimeRangeSchema = v.object({
   den: v.pipe(CodeSchema, v.picklist([...DAY_NAMES_BY_CODE.keys()])),
   interval: v.string(),
 });
-const CapacitySchema = v.object({ pocet: v.nullable(v.number(), 0), typ: CodeSchema });
+const CapacitySchema = v.object({
+  pocet: v.nullable(v.pipe(TextSchema, v.transform(Number), v.integer()), 0),
+  typ: CodeSchema,
+});
 
 /** Reads the forms of a service, with their hours and beds. */
 export function readForms(service: JsonNode): SiteRecord['values'] {

@@ -6,7 +6,7 @@ import type { TargetGroup } from '@/domain/provider';
 import { readDistrictIdsByMpsvId } from '../../districts';
 import type { Field, SiteRecord } from '../../normalizers/site-record';
 import type { Problem } from '../../problem';
-import { createJsonNode, type JsonNode } from '../../readers/json-node';
+import { JsonNode } from '../../readers/json-node';
 import { readJsonFile } from '../../readers/read-json-file';
 import type { ImportContext, ImportResult } from '../importer';
 import {
@@ -47,7 +47,7 @@ export async function importRpssJson(
   const problems: Problem[] = [];
   const records: SiteRecord[] = [];
   const unmappedTypes: string[] = [];
-  for (const service of createJsonNode(polozky, `${filePath}, $.polozky`, problems).getItems()) {
+  for (const service of new JsonNode(polozky, `${filePath}, $.polozky`, problems).getItems()) {
     if (hasEnded(service.getMember('datumPoskytovaniDo'), today)) continue;
 
     const typeCode = service.getMember('druhSocialniSluzby').parseRequired(CodeSchema);
