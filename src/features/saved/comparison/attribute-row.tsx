@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/ui/text';
+import { createThemedStyles } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
 import type { ResolvedItem } from '../resolved-item';
@@ -18,11 +19,12 @@ type AttributeRowProps = {
 };
 
 export function AttributeRow({ attribute, items, hasColumns }: AttributeRowProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
 
   return (
     <View style={styles.row}>
-      <Text role="heading" aria-level={2} variant="secondaryStrong" color="primary">
+      <Text role="heading" aria-level={2} variant="label">
         {attribute.label}
       </Text>
       <View style={[styles.cells, hasColumns && styles.columns]}>
@@ -37,6 +39,7 @@ export function AttributeRow({ attribute, items, hasColumns }: AttributeRowProps
               aria-label={`${provider.name}: ${text}`}
               style={hasColumns && styles.flexible}
             >
+              {hasColumns && index > 0 && <View style={styles.columnDivider} />}
               {!hasColumns && (
                 <View style={styles.provider}>
                   <ColumnMarker index={index} />
@@ -56,10 +59,18 @@ export function AttributeRow({ attribute, items, hasColumns }: AttributeRowProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { gap: 6, padding: TABLE_PADDING },
   cells: { gap: COLUMN_GAP },
   columns: { flexDirection: 'row' },
   flexible: { flex: 1 },
   provider: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: 2 },
-});
+  columnDivider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -COLUMN_GAP / 2,
+    width: 1,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -31,7 +31,8 @@ export function ComparisonHeader({ items, hasColumns }: ComparisonHeaderProps): 
         >
           <ColumnMarker index={index} />
           <Text
-            variant="captionStrong"
+            variant={hasColumns ? 'captionStrong' : 'secondaryStrong'}
+            color="primary"
             numberOfLines={hasColumns ? MAX_STICKY_LINE_COUNT : undefined}
             style={styles.name}
           >
@@ -48,5 +49,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flexShrink: 1, textDecorationLine: 'underline' },
+  name: { flexShrink: 1 },
 });

@@ -21,11 +21,14 @@ import { listCandidates, MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from './candid
 import { ComparisonTable } from './comparison-table';
 import { SelectionDialog } from './selection-dialog';
 
+/** At a text scale of 1. A narrower screen starts with two providers. */
+const MIN_THREE_COLUMN_WIDTH = 340;
+
 const ParamsSchema = v.object({ helpType: v.picklist(HELP_TYPES) });
 
 export function ComparisonScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isStacked, isTablet } = useTheme();
+  const { contentWidth, textScale } = useTheme();
   const helpType = useRouteParams(ParamsSchema)?.helpType;
   const savedItems = useResolvedItems();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -35,7 +38,8 @@ export function ComparisonScreen(): ReactNode {
   const candidates = listCandidates(savedItems, helpType);
   if (candidates.length < MIN_COMPARED_COUNT) return <EmptyComparisonScreen helpType={helpType} />;
 
-  const defaultCount = isStacked && !isTablet ? MIN_COMPARED_COUNT : MAX_COMPARED_COUNT;
+  const defaultCount =
+    contentWidth / textScale < MIN_THREE_COLUMN_WIDTH ? MIN_COMPARED_COUNT : MAX_COMPARED_COUNT;
   const selectedItems = candidates.filter((item) => selectedIds.includes(item.providerId));
   const items =
     selectedItems.length >= MIN_COMPARED_COUNT ? selectedItems : candidates.slice(0, defaultCount);

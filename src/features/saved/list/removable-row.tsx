@@ -12,18 +12,23 @@ import { Touchable } from '@/ui/touchable';
 
 import { RemovalTransition } from './removal-transition';
 
-type RemovableRowProps = { providerId: string; children: ReactNode };
+type RemovableRowProps = {
+  providerId: string;
+  onSwipeChange: (isSwiped: boolean) => void;
+  children: ReactNode;
+};
 
-export function RemovableRow({ providerId, children }: RemovableRowProps): ReactNode {
+export function RemovableRow({ providerId, onSwipeChange, children }: RemovableRowProps): ReactNode {
   const styles = useStyles();
   const isRemoved = useUserData((state) => !state.savedItems.has(providerId));
 
-  // Without the key, a recycled cell would pass its swipe and removal state on to another provider.
   return (
-    <RemovalTransition key={providerId} isRemoved={isRemoved}>
+    <RemovalTransition isRemoved={isRemoved}>
       <Swipeable
         containerStyle={styles.container}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+        onSwipeableWillClose={() => onSwipeChange(false)}
         renderRightActions={() => <RemoveAction providerId={providerId} />}
       >
         {children}

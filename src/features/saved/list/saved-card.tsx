@@ -1,11 +1,12 @@
+import type { Href } from 'expo-router';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { memo, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CallIconButton } from '@/components/call-button';
 import { SaveButton } from '@/components/save-button';
-import { getProviderRoute } from '@/navigation/routes';
+import { getProviderRoute, getTrackingRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -27,18 +28,21 @@ export const SavedCard = memo(function SavedCard({ item }: { item: ResolvedItem 
   const { openRoute } = useScreenNavigation();
   const { provider, note } = item;
   const [phone] = provider.phones;
+  const params = getProviderParams(item);
+  const isSwipedRef = useRef(false);
 
-  function openDetail(): void {
-    openRoute(getProviderRoute(getProviderParams(item)));
+  // A swipe with a mouse ends in a press.
+  function openUnlessSwiped(route: Href): void {
+    if (!isSwipedRef.current) openRoute(route);
   }
 
   return (
-    <RemovableRow providerId={item.providerId}>
+    <RemovableRow providerId={item.providerId} onSwipeChange={(isSwiped) => (isSwipedRef.current = isSwiped)}>
       <Card style={styles.card}>
         <View style={!isStacked && styles.header}>
           <Touchable
             label={[provider.name, provider.town, t(`common.countries.${provider.countryCode}`)].join(', ')}
-            onPress={openDetail}
+            onPress={() => openUnlessSwiped(getProviderRoute(params))}
             style={[styles.title, !isStacked && styles.flexible]}
           >
             <Text variant="bodyStrong">{provider.name}</Text>
@@ -56,14 +60,18 @@ export const SavedCard = memo(function SavedCard({ item }: { item: ResolvedItem 
         </View>
         {item.isDelisted && <DelistedNotice />}
         {note !== '' && (
-          <Touchable label={`${t('saved.note.label')}: ${note}`} onPress={openDetail} style={styles.note}>
+          <Touchable
+            label={`${t('saved.note.label')}: ${note}`}
+            onPress={() => openUnlessSwiped(getProviderRoute(params))}
+            style={styles.note}
+          >
             {!isNarrow && <Icon glyph={NotePencilIcon} size={SIZE.smallIcon * textScale} />}
             <Text variant="secondary" style={styles.flexible}>
               {note}
             </Text>
           </Touchable>
         )}
-        <TrackingTags item={item} />
+        <TrackingTags item={item} onPress={() => openUnlessSwiped(getTrackingRoute(params))} />
       </Card>
     </RemovableRow>
   );

@@ -65,6 +65,7 @@ function EmptySavedScreen(): ReactNode {
 }
 
 function renderRow(row: ListRow): ReactNode {
-  if (row.kind === 'item') return <SavedCard item={row.item} />;
+  // Without the key, a recycled cell would pass its swipe and removal state on to another provider.
+  if (row.kind === 'item') return <SavedCard key={row.key} item={row.item} />;
   return <GroupHeading helpType={row.helpType} isComparable={row.isComparable} />;
 }

@@ -5,8 +5,6 @@ import { View } from 'react-native';
 
 import type { ApplicationStatus, SavedItem } from '@/domain/saved-item';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { getTrackingRoute } from '@/navigation/routes';
-import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import type { Tone } from '@/ui/colors';
 import { Icon } from '@/ui/icon';
 import { Tag, TagList } from '@/ui/tag';
@@ -15,7 +13,6 @@ import { SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { formatApplication, formatFollowUp, isFollowUpDue } from '../format-saved-item';
-import { getProviderParams } from '../resolved-item';
 
 const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   to_call: 'carer',
@@ -25,10 +22,9 @@ const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   declined: 'neutral',
 };
 
-export function TrackingTags({ item }: { item: SavedItem }): ReactNode {
+export function TrackingTags({ item, onPress }: { item: SavedItem; onPress: () => void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
   const now = useCurrentTime();
   const { application, followUpDate } = item;
 
@@ -43,11 +39,7 @@ export function TrackingTags({ item }: { item: SavedItem }): ReactNode {
   if (tags.length === 0) return null;
 
   return (
-    <Touchable
-      label={tags.map((tag) => tag.label).join(', ')}
-      onPress={() => openRoute(getTrackingRoute(getProviderParams(item)))}
-      style={styles.row}
-    >
+    <Touchable label={tags.map((tag) => tag.label).join(', ')} onPress={onPress} style={styles.row}>
       <View style={styles.tags}>
         <TagList>
           {tags.map((tag) => (

@@ -45,10 +45,10 @@ export const saved = {
   },
   followUp: {
     title: 'Kdy se znovu ozvat',
-    intervals: { week: 'Za týden', month: 'Za měsíc', three_months: 'Za 3\u00a0měsíce' },
+    intervals: { week: 'Za týden', month: 'Za měsíc', three_months: 'Za 3 měsíce' },
     hint: 'V ten den uvidíte připomínku na úvodní obrazovce. Oznámení neposíláme.',
     planned: 'Ozvat se {{date}}',
-    due: 'Je čas se ozvat (od {{date}})',
+    due: 'Je čas se ozvat (od\u00a0{{date}})',
     dueHint: 'Zavolejte a hovor si níže zapište. Pak zvolíte další termín.',
     clear: 'Zrušit připomínku',
     next: { title: 'Kdy se ozvete příště?', clear: 'Už nepřipomínat', keep: 'Zkusím to ještě dnes' },

@@ -51,7 +51,7 @@ export const saved: Translation<typeof cs.saved> = {
     intervals: { week: 'O týždeň', month: 'O mesiac', three_months: 'O 3 mesiace' },
     hint: 'V ten deň uvidíte pripomienku na úvodnej obrazovke. Upozornenia neposielame.',
     planned: 'Ozvať sa {{date}}',
-    due: 'Je čas ozvať sa (od {{date}})',
+    due: 'Je čas ozvať sa (od\u00a0{{date}})',
     dueHint: 'Zavolajte a hovor si nižšie zapíšte. Potom zvolíte ďalší termín.',
     clear: 'Zrušiť pripomienku',
     next: { title: 'Kedy sa ozvete nabudúce?', clear: 'Už nepripomínať', keep: 'Skúsim to ešte dnes' },
