@@ -104,7 +104,7 @@ describe('blocks', () => {
     ['{{allowance.amount}}', '5\u00a0400\u00a0Kč'],
     ['{{allowance.share}}', '60\u00a0%'],
     ['{{allowance.multiplier}}', '1,65'],
-    ['112 európska linka', '112\u00a0európska linka'],
+    ['112 európska linka', '112 európska linka'],
   ])('prints %s', (markdown, text) => {
     expect(compileBody(markdown).body).toEqual([{ kind: 'para', spans: [{ text, isStrong: false }] }]);
   });

@@ -10,7 +10,6 @@ import { compileText } from './compile-text';
 import { ContentError } from './content-error';
 import { parseYaml } from './parse-yaml';
 import { calculateReadingMinutes } from './reading-time';
-import { insertNoBreakSpaces } from './typography';
 
 const FRONT_MATTER = /^(---\n[\s\S]*?\n)---\n/;
 const ARTICLE_ID = /^[a-z0-9]+(-[a-z0-9]+)*$/;
@@ -62,7 +61,7 @@ export function compileArticle(fileText: string, filePath: string, country: Coun
     summary: compileField('summary'),
     readingMinutes: calculateReadingMinutes(body),
     body,
-    sources: frontMatter.sources.map(({ title, url }) => ({ title: insertNoBreakSpaces(title), url })),
+    sources: frontMatter.sources,
     updatedAt: frontMatter.updatedAt,
   };
   return { article, order: frontMatter.order };

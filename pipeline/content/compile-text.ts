@@ -4,7 +4,6 @@ import { formatRate } from '@/domain/rate';
 import { type ArticleContext, createLineContext } from './article-context';
 import { ContentError, type SourceLocation } from './content-error';
 import type { MarkdownNode } from './markdown-tree';
-import { insertNoBreakSpaces } from './typography';
 
 const RATE_PLACEHOLDER = /\{\{(.*?)\}\}/g;
 const LITERAL_AMOUNT =
@@ -36,7 +35,7 @@ export function compileText(source: string, context: ArticleContext): string {
 
   const markup = UNPARSED_MARKUP.exec(text);
   if (markup) throw new ContentError(location, `Unsupported markup "${markup[0]}" in "${source}"`);
-  return insertNoBreakSpaces(text);
+  return text;
 }
 
 function compileInlineNode(node: MarkdownNode, context: ArticleContext): TextSpan[] {
@@ -58,7 +57,7 @@ export function compileSpans(nodes: MarkdownNode[], context: ArticleContext): Te
   for (const span of nodes.flatMap((node) => compileInlineNode(node, context))) {
     const previousSpan = mergedSpans.at(-1);
     if (previousSpan?.isStrong === span.isStrong) {
-      previousSpan.text = insertNoBreakSpaces(previousSpan.text + span.text);
+      previousSpan.text += span.text;
     } else {
       mergedSpans.push(span);
     }

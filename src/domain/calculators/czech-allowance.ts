@@ -29,7 +29,7 @@ export const MIN_NEED_COUNTS: Record<Recipient, Record<CzechDegree, number>> = {
 };
 
 /** Granted without an assessment (108/2006 Sb., § 8a). */
-const TERMINAL_STATE_DEGREE = 3;
+export const TERMINAL_STATE_DEGREE = 3;
 
 export type CzechAllowanceInput = {
   recipient: Recipient;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
@@ -24,7 +24,9 @@ export function SummaryBar({ summary, isOutdated, onOpenNextStep }: SummaryBarPr
   const { isStacked } = useTheme();
   const warning = isOutdated && t('calculators.outdatedRates.title');
   const spokenSummary = [summary.label, summary.value, warning].filter(Boolean).join(', ');
-  useAnnouncement(spokenSummary);
+  // Announcing the initial summary would interrupt the screen's title.
+  const [initialSummary] = useState(spokenSummary);
+  useAnnouncement(spokenSummary === initialSummary ? null : spokenSummary);
 
   return (
     <View style={styles.row}>

@@ -1,3 +1,4 @@
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,9 @@ import { useDependencies } from '@/hooks/use-dependencies';
 import { useDistrict } from '@/hooks/use-district';
 import { useExternalActions } from '@/hooks/use-external-actions';
 import { useSettings } from '@/hooks/use-user-data';
+import { getArticleRoute } from '@/navigation/routes';
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
+import { Button } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen/screen';
@@ -40,7 +44,7 @@ export function HelplinesScreen(): ReactNode {
   const title = t('helplines.screenTitle');
 
   return (
-    <Screen topBar={{ title }}>
+    <Screen topBar={{ title, actions: district && <FirstStepsShortcut /> }}>
       <ScreenTitle title={title} />
       {!district && (
         <SegmentedControl
@@ -85,6 +89,22 @@ function HelplineSection({ title, helplines }: { title: string; helplines: Helpl
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+/** With large text or on a small phone, the FirstSteps section is several screens down. */
+function FirstStepsShortcut(): ReactNode {
+  const { t } = useTranslation();
+  const { openRoute } = useScreenNavigation();
+
+  return (
+    <Button
+      variant="text"
+      size="small"
+      icon={ListChecksIcon}
+      label={t('helplines.firstSteps')}
+      onPress={() => openRoute(getArticleRoute('first-steps'))}
+    />
   );
 }
 

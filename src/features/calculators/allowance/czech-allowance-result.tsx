@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   listAssessedNeeds,
   MIN_NEED_COUNTS,
+  TERMINAL_STATE_DEGREE,
   type CzechAllowanceEstimate,
   type CzechAllowanceInput,
 } from '@/domain/calculators/czech-allowance';
@@ -30,8 +31,10 @@ export function formatCzechAllowanceSummary(
       value: t('calculators.czechAllowance.threshold', { minCount: MIN_NEED_COUNTS[input.recipient][1] }),
     };
   }
+  const isDueToTerminalState = input.isTerminal && estimate.degree === TERMINAL_STATE_DEGREE;
+  const reason = isDueToTerminalState ? t('calculators.czechAllowance.terminalState') : needs;
   return {
-    label: t('calculators.czechAllowance.summary', { degree: formatDegree(t, estimate.degree), needs }),
+    label: t('calculators.czechAllowance.summary', { degree: formatDegree(t, estimate.degree), reason }),
     value: formatMonthlyAmount(t, estimate.monthlyAmount, 'CZ'),
   };
 }

@@ -14,7 +14,7 @@ export const calculators = {
   monthlyAmount: '{{amount}} měsíčně',
   degree: '{{numeral}}.\u00a0stupeň',
   missingInput: 'Doplňte údaje',
-  invalidInput: 'Opravte označený údaj',
+  invalidInput: 'Opravte údaj',
   closeKeyboard: 'Hotovo',
   breakdown: 'Jak jsme počítali',
   nextStep: 'Co dál',
@@ -66,7 +66,8 @@ export const calculators = {
       subtitle: 'Závěr života při nevyléčitelné nemoci, potvrzený odborným lékařem.',
     },
     needCount: '{{needCount}} z {{totalCount}} potřeb',
-    summary: 'Odhad: {{degree}} ({{needs}})',
+    terminalState: 'terminální stav',
+    summary: 'Odhad: {{degree}} ({{reason}})',
     summaryWithoutDegree: 'Označeno: {{needs}}',
     threshold: 'Počítáme od {{minCount}} potřeb',
     needsRow: 'Bez pomoci nezvládne',
@@ -109,7 +110,7 @@ export const calculators = {
     },
     serviceCost: 'Platby za služby měsíčně',
     serviceCostHint: 'Třeba pečovatelka nebo denní stacionář. Dlouhodobý pobyt v zařízení se nepočítá.',
-    summary: 'Odhad: {{degree}} nové stupnice',
+    summary: 'Odhad: nový {{degree}}',
     serviceLimit: 'Na služby až {{amount}}',
     fixedPartRow: 'Na odměnu pečujícího',
     reimbursementRow: 'Proplacené služby, nejvýše {{amount}}',
@@ -182,7 +183,7 @@ export const calculators = {
     titles: { CZ: 'Bude důchod na domov stačit?', SK: 'Bude důchod na zařízení stačit?' },
     monthlyPrice: 'Cena za měsíc',
     income: 'Čistý příjem blízkého za měsíc',
-    summary: 'Odhad: měsíčně zaplatí {{amount}}',
+    summary: 'Z příjmu zaplatí asi {{amount}}',
     balance: { uncoveredAmount: 'Chybí {{amount}}', remainingIncome: 'Zůstane {{amount}}' },
     chartPrice: 'Cena {{amount}}',
     chartIncome: 'Příjem {{amount}}',
@@ -227,7 +228,7 @@ export const calculators = {
     property: {
       title: 'Blízký má majetek nebo úspory',
       subtitle:
-        'Majetek nad {{propertyLimit}} včetně bytu, kde nežije rodina, úspory nad {{savingsLimit}} nebo nemovitost prodaná či darovaná v posledních 5 letech.',
+        'Majetek nad {{propertyLimit}}, úspory nad {{savingsLimit}} nebo nemovitost prodaná v předchozích 5 letech. Nepočítá se byt, kde žije manžel či manželka, děti nebo rodiče.',
     },
     childIncome: 'Čistý příjem dospělého dítěte za měsíc',
     childIncomeHint: 'Nepovinné. Odhadneme, kolik by nejvýše doplácelo.',
@@ -237,7 +238,7 @@ export const calculators = {
     marriedNote:
       'U manželů se příjmy sčítají a dělí počtem osob a zákon chrání i příjem toho, kdo zůstává doma. To náš odhad neumí.',
     protectionNote:
-      'Z příjmu je chráněno {{amount}} měsíčně. Neplatí to, pokud blízký hradí plné náklady nebo prohlásí, že má dost prostředků.',
+      'Z příjmu je chráněno {{amount}} měsíčně. Neplatí to, pokud blízký hradí plné náklady nebo prohlásí, že má dost prostředků. Přihlíží se i k nemovitosti darované v předchozích 5 letech.',
     unprotectedNote:
       'V tomto případě zákon žádný zůstatek příjmu nezaručuje. Počítejte s celou cenou, i z úspor nebo majetku, a zeptejte se, kdo by doplácel zbytek.',
     childDutyNote:

@@ -17,7 +17,7 @@ export const calculators: Translation<typeof cs.calculators> = {
   monthlyAmount: '{{amount}} mesačne',
   degree: '{{numeral}}.\u00a0stupeň',
   missingInput: 'Doplňte údaje',
-  invalidInput: 'Opravte označený údaj',
+  invalidInput: 'Opravte údaj',
   closeKeyboard: 'Hotovo',
   breakdown: 'Ako sme počítali',
   nextStep: 'Čo ďalej',
@@ -70,7 +70,8 @@ export const calculators: Translation<typeof cs.calculators> = {
       subtitle: 'Koniec života pri nevyliečiteľnej chorobe, potvrdený odborným lekárom.',
     },
     needCount: '{{needCount}} z {{totalCount}} potrieb',
-    summary: 'Odhad: {{degree}} ({{needs}})',
+    terminalState: 'terminálny stav',
+    summary: 'Odhad: {{degree}} ({{reason}})',
     summaryWithoutDegree: 'Označené: {{needs}}',
     threshold: 'Počítame od {{minCount}} potrieb',
     needsRow: 'Bez pomoci nezvládne',
@@ -116,7 +117,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     serviceCost: 'Platby za služby mesačne',
     serviceCostHint:
       'Napríklad opatrovateľská služba alebo denný stacionár. Dlhodobý pobyt v zariadení sa nepočíta.',
-    summary: 'Odhad: {{degree}} novej stupnice',
+    summary: 'Odhad: nový {{degree}}',
     serviceLimit: 'Na služby až {{amount}}',
     fixedPartRow: 'Na odmenu opatrovateľa',
     reimbursementRow: 'Preplatené služby, najviac {{amount}}',
@@ -189,7 +190,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     titles: { CZ: 'Bude dôchodok na domov stačiť?', SK: 'Bude dôchodok na zariadenie stačiť?' },
     monthlyPrice: 'Cena za mesiac',
     income: 'Čistý príjem blízkeho za mesiac',
-    summary: 'Odhad: mesačne zaplatí {{amount}}',
+    summary: 'Z príjmu zaplatí asi {{amount}}',
     balance: { uncoveredAmount: 'Chýba {{amount}}', remainingIncome: 'Zostane {{amount}}' },
     chartPrice: 'Cena {{amount}}',
     chartIncome: 'Príjem {{amount}}',
@@ -235,7 +236,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     property: {
       title: 'Blízky má majetok alebo úspory',
       subtitle:
-        'Majetok nad {{propertyLimit}} vrátane bytu, kde nežije rodina, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná či darovaná za posledných 5 rokov.',
+        'Majetok nad {{propertyLimit}}, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná v predchádzajúcich 5 rokoch. Nepočíta sa byt, kde žije manžel či manželka, deti alebo rodičia.',
     },
     childIncome: 'Čistý príjem dospelého dieťaťa za mesiac',
     childIncomeHint: 'Nepovinné. Odhadneme, koľko by najviac doplácalo.',
@@ -245,7 +246,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     marriedNote:
       'U manželov sa príjmy sčítajú a delia počtom osôb a zákon chráni aj príjem toho, kto zostáva doma. To náš odhad nedokáže.',
     protectionNote:
-      'Z príjmu je chránených {{amount}} mesačne. Neplatí to, ak blízky hradí plné náklady alebo vyhlási, že má dosť prostriedkov.',
+      'Z príjmu je chránených {{amount}} mesačne. Neplatí to, ak blízky hradí plné náklady alebo vyhlási, že má dosť prostriedkov. Prihliada sa aj na nehnuteľnosť darovanú v predchádzajúcich 5 rokoch.',
     unprotectedNote:
       'V tomto prípade zákon žiadny zostatok príjmu nezaručuje. Počítajte s celou cenou, aj z úspor alebo majetku, a opýtajte sa, kto by doplácal zvyšok.',
     childDutyNote:
