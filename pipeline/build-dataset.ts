@@ -32,11 +32,11 @@ export async function buildDataset(options: BuildOptions): Promise<void> {
     isDropConfirmed,
     onReport,
   } = options;
+  const content = compileContent();
   const czechReport = await buildCountry('CZ', registryDirectory, outputDirectory);
   const slovakReport = await buildCountry('SK', registryDirectory, outputDirectory);
   const reports = [czechReport, slovakReport];
   assertUniqueIds(reports.flatMap((report) => report.sources));
-  const content = compileContent();
 
   const dropLines = isDropConfirmed ? [] : reports.flatMap(formatDrops);
   // A stopped build writes no report file, so its printed report is complete.

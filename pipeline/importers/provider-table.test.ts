@@ -82,7 +82,7 @@ test('keeps the usable values of a list', async () => {
   expect(providers[0]?.phones).toEqual(['+420200000001']);
 });
 
-test.each(['4,20602E+11', '4.20602E+11', '#NÁZEV?', '########'])(
+test.each(['4,20602E+11', '4.20602E+11', '420602000000', '#NÁZEV?', '########'])(
   'reports %s as destroyed by Excel',
   async (phones) => {
     const { problems } = await importRows([{ phones }]);

@@ -9,7 +9,8 @@ export type FieldRule<T> = {
   split?: (text: string) => string[];
 };
 
-const DESTROYED_VALUE = /^(\d([.,]\d+)?E\+\d+|#[\p{Lu}_/0]+[!?]|#N\/A|#{3,})$/iu;
+/** Once `4,20602E+11` is formatted as a number again, it is `420602000000`: valid, but someone else's phone. */
+const DESTROYED_VALUE = /^(\d([.,]\d+)?E\+\d+|42[01]\d{3}0{6}|#[\p{Lu}_/0]+[!?]|#N\/A|#{3,})$/iu;
 const DESTROYED_REASON = 'Excel destroyed the value; format the column as Text and type it again';
 
 /** Reads the fields of `record`, and appends each value that it leaves out to `problems`. */

@@ -1,22 +1,17 @@
-import type { MunicipalityTable } from '@/domain/dataset';
+import { createKeyTable, type KeyTable } from '@/domain/key-table';
 import type { Provider } from '@/domain/provider';
 import { normalizeSearchText } from '@/domain/text-match';
 
 import { getUniqueValues, groupItems } from '../collections';
 import type { Municipality } from '../municipality';
 
-export function buildMunicipalityTable(
-  municipalities: Municipality[],
-  collator: Intl.Collator,
-): MunicipalityTable {
+export function buildMunicipalityTable(municipalities: Municipality[], collator: Intl.Collator): KeyTable {
   const sortedMunicipalities = [...municipalities].sort(
     (left, right) => right.population - left.population || collator.compare(left.name, right.name),
   );
-  return {
-    names: sortedMunicipalities.map(({ name }) => name),
-    districtIds: sortedMunicipalities.map(({ districtId }) => districtId),
-    searchKeys: sortedMunicipalities.map(({ name }) => normalizeSearchText(name)),
-  };
+  return createKeyTable(
+    sortedMunicipalities.map(({ name, districtId }) => [normalizeSearchText(name), `${districtId} ${name}`]),
+  );
 }
 
 /** Includes the providers' postal codes, because a city's own row has only one of its many codes. */

@@ -1,4 +1,5 @@
-import { FIELD_WEIGHTS, POSTING_BASE, type Vocabulary, type WordIndex } from '@/domain/search-index';
+import { createKeyTable } from '@/domain/key-table';
+import { FIELD_WEIGHTS, type Vocabulary, WEIGHT_BIT_COUNT, type WordIndex } from '@/domain/search-index';
 import { splitWords } from '@/domain/search-term';
 import { normalizeSearchText, parseSearchTerms } from '@/domain/text-match';
 
@@ -13,7 +14,7 @@ export function buildWordIndex(entries: IndexEntry[]): WordIndex {
   entries.forEach((entry, entryIndex) => {
     for (const [word, weight] of getWordWeights(entry)) {
       const postings = postingsByWord.get(word) ?? [];
-      postings.push(entryIndex * POSTING_BASE + weight);
+      postings.push((entryIndex << WEIGHT_BIT_COUNT) | weight);
       postingsByWord.set(word, postings);
     }
   });
@@ -21,8 +22,7 @@ export function buildWordIndex(entries: IndexEntry[]): WordIndex {
   const words = [...postingsByWord.keys()].sort();
   return {
     entryCount: entries.length,
-    words,
-    postingLists: words.map((word) => JSON.stringify(postingsByWord.get(word))),
+    words: createKeyTable(words.map((word) => [word, JSON.stringify(postingsByWord.get(word))])),
   };
 }
 
@@ -40,9 +40,5 @@ export function buildVocabulary(texts: string[]): Vocabulary {
     .map(([spelling]) => ({ spelling, searchKey: normalizeSearchText(spelling) }))
     .filter(({ searchKey }) => CORRECTABLE_WORD.test(searchKey));
   const uniqueWords = getUniqueItems(words, ({ searchKey }) => searchKey);
-
-  return {
-    searchKeys: uniqueWords.map(({ searchKey }) => searchKey),
-    spellings: uniqueWords.map(({ spelling }) => spelling),
-  };
+  return createKeyTable(uniqueWords.map(({ searchKey, spelling }) => [searchKey, spelling]));
 }
