@@ -36,9 +36,11 @@ export function useRouteProvider(): ResolvedProvider | null {
     return provider ? { provider, isDelisted: false } : null;
   }, [dataset, savedCopy, providerId, routeDistrictId, chosenDistrictId, countryCode]);
 
+  // The effect must not depend on the copy, or two screens of one provider would overwrite it in a loop.
+  const currentRecord = resolvedProvider?.isDelisted ? undefined : resolvedProvider?.provider;
   useEffect(() => {
-    if (resolvedProvider) refreshProviderCopy(resolvedProvider.provider);
-  }, [resolvedProvider, refreshProviderCopy]);
+    if (currentRecord) refreshProviderCopy(currentRecord);
+  }, [currentRecord, refreshProviderCopy]);
 
   return resolvedProvider;
 }

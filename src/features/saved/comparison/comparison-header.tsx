@@ -5,6 +5,7 @@ import { getProviderRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -18,6 +19,7 @@ const MAX_STICKY_LINE_COUNT = 4;
 type ComparisonHeaderProps = { items: ResolvedItem[]; hasColumns: boolean };
 
 export function ComparisonHeader({ items, hasColumns }: ComparisonHeaderProps): ReactNode {
+  const { isNarrow } = useTheme();
   const { openRoute } = useScreenNavigation();
 
   return (
@@ -27,7 +29,7 @@ export function ComparisonHeader({ items, hasColumns }: ComparisonHeaderProps): 
           key={item.providerId}
           label={`${item.provider.name}, ${item.provider.town}`}
           onPress={() => openRoute(getProviderRoute(getProviderParams(item)))}
-          style={hasColumns ? styles.column : styles.row}
+          style={hasColumns || isNarrow ? styles.column : styles.row}
         >
           <ColumnMarker index={index} />
           <Text

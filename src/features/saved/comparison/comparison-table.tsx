@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { RowGroup } from '@/ui/row-group';
 import { ContentColumn } from '@/ui/screen/content-column';
@@ -18,6 +18,8 @@ import { ComparisonHeader } from './comparison-header';
 
 const MIN_LINE_LENGTH = 11;
 const STICKY_HEADER_INDICES = [1];
+/** In a lower window, such as a phone in landscape, a sticky header would cover half of the rows. */
+const MIN_STICKY_WINDOW_HEIGHT = 560;
 
 type ComparisonTableProps = {
   items: ResolvedItem[];
@@ -30,6 +32,7 @@ export function ComparisonTable({ items, children }: ComparisonTableProps): Reac
   const styles = useStyles();
   const { t } = useTranslation();
   const { contentWidth, textScale } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const { isScrolled, scrollProps } = useScrollBehavior();
 
   function getLineLength(variant: TextVariant): number {
@@ -43,10 +46,11 @@ export function ComparisonTable({ items, children }: ComparisonTableProps): Reac
   const hasColumns =
     getLineLength('secondary') >= MIN_LINE_LENGTH &&
     !items.some(({ provider }) => hasOverlongWord(provider.name, getLineLength('captionStrong')));
+  const isHeaderSticky = hasColumns && windowHeight >= MIN_STICKY_WINDOW_HEIGHT;
 
   return (
     <ScreenFrame topBar={{ title: t('saved.comparison.title') }} isScrolled={isScrolled}>
-      <ScrollView stickyHeaderIndices={hasColumns ? STICKY_HEADER_INDICES : undefined} {...scrollProps}>
+      <ScrollView stickyHeaderIndices={isHeaderSticky ? STICKY_HEADER_INDICES : undefined} {...scrollProps}>
         <ContentColumn>{children}</ContentColumn>
         <View style={styles.header}>
           <ContentColumn>

@@ -46,7 +46,7 @@ export function SelectionDialog({
           <CheckboxRow
             key={provider.id}
             title={provider.name}
-            subtitle={provider.town}
+            subtitle={provider.addressText}
             isChecked={checkedIds.includes(provider.id)}
             isDisabled={checkedIds.length >= MAX_COMPARED_COUNT && !checkedIds.includes(provider.id)}
             onPress={() => toggleProvider(provider.id)}

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { HelpType } from '@/domain/help-type';
 import { getComparisonRoute } from '@/navigation/routes';
@@ -32,10 +32,15 @@ export const GroupHeading = memo(function GroupHeading({
     />
   );
 
-  return <SectionHeader variant="label" title={title} trailing={compareButton} />;
+  return (
+    <View style={styles.heading}>
+      <SectionHeader variant="label" title={title} trailing={compareButton} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
-  // The touch target extends into the header's padding, so that every heading has a similar height.
+  // The height with a button, so that the rows stay still when the button disappears.
+  heading: { minHeight: 52, justifyContent: 'center' },
   button: { marginVertical: -SPACING.sm, paddingHorizontal: SPACING.xs },
 });

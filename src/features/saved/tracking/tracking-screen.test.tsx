@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { SavedItem } from '@/domain/saved-item';
-import { createProvider } from '@test/create-provider';
+import { createProvider, createSite } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
 import { renderApp } from '@test/render-app';
 
@@ -22,6 +22,22 @@ test('the detail summarises the tracking of a previously unsaved provider', asyn
   await user.press(screen.getByRole('button', { name: 'Zpět' }));
 
   expect(screen.getByText('Žádost podána 8. 1. 2027 Ozvat se 15. 1. 2027')).toBeOnTheScreen();
+});
+
+test('tracking opens from a served district that orders the sites differently', async () => {
+  const servingProvider = createProvider({
+    sites: [createSite(), createSite({ districtId: 'CZ0208' }), createSite({ street: 'Dubová 1' })],
+    districtIds: ['CZ0204', 'CZ0208', 'CZ0100'],
+  });
+  const { user } = await renderApp({
+    providers: [servingProvider],
+    savedItems: [createSavedItem({ provider: servingProvider })],
+    initialUrl: `/provider/${servingProvider.id}?districtId=CZ0100`,
+  });
+
+  await user.press(screen.getByRole('button', { name: /^Žádost a hovory/ }));
+
+  expect(screen.getByText('Stav žádosti')).toBeOnTheScreen();
 });
 
 test('the footer calls the provider', async () => {
