@@ -6,7 +6,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-
 import { browserStandIns } from './browser-stand-ins';
 import { applyScenarios } from './scenarios/apply-scenarios';
 import { parseScenarioNames } from './scenarios/scenario-names';

@@ -1,4 +1,3 @@
-
 import type { CountryCode } from '@/domain/country';
 import { type Provider, ProviderSchema, type Site } from '@/domain/provider';
 import { parseSearchTerms } from '@/domain/text-match';

@@ -1,12 +1,14 @@
-
 import type { District } from '@/domain/district';
 import { HELP_TYPES, type HelpType, isResidentialHelpType } from '@/domain/help-type';
 import type { Random } from 'random-js';
 
 import type { ProviderTemplate } from './create-sample-provider';
 import { HELP_TYPE_PROFILES } from './help-type-profiles';
+import { INCOMPLETE_HELP_TYPES } from './sources';
 import { VOCABULARIES } from './vocabulary';
 import type { Municipality } from '../../pipeline/municipality';
+
+const COVERAGE_GAP = Object.fromEntries(INCOMPLETE_HELP_TYPES.map((helpType) => [helpType, 0]));
 
 /** The counts that the screen states depend on, by district id. */
 const FIXED_COUNTS: Record<string, Partial<Record<HelpType, number>>> = {
@@ -18,11 +20,11 @@ const FIXED_COUNTS: Record<string, Partial<Record<HelpType, number>>> = {
   CZ0208: { home_hospice: 2 },
   SK0418: { home_hospice: 2 },
   // Jeseník, Snina and their neighbours have no hospice, so their lists fall back to the region.
-  CZ0711: { home_hospice: 0, support_group: 0 },
+  CZ0711: { home_hospice: 0, ...COVERAGE_GAP },
   CZ0715: { home_hospice: 0 },
   CZ0801: { home_hospice: 0 },
   CZ0712: { home_hospice: 2 },
-  SK0419: { home_hospice: 0, support_group: 0 },
+  SK0419: { home_hospice: 0, ...COVERAGE_GAP },
   SK0412: { home_hospice: 0 },
   SK0429: { home_hospice: 0 },
 };

@@ -1,4 +1,3 @@
-
 import type { CountryCode } from '@/domain/country';
 import type { District } from '@/domain/district';
 import type { Random } from 'random-js';

@@ -1,4 +1,3 @@
-
 import { isCoverageComplete } from '@/dataset/coverage';
 import type { DistrictSummary, Listing } from '@/domain/dataset';
 import { selectNearbyArea } from '@/domain/district';

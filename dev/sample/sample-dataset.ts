@@ -1,4 +1,3 @@
-
 import { COUNTRY_CODES, type CountryCode } from '@/domain/country';
 import type { Dataset } from '@/domain/dataset';
 import type { Provider } from '@/domain/provider';

@@ -4,7 +4,13 @@ import { HELP_TYPES, type HelpType } from '@/domain/help-type';
 
 export const SAMPLE_DATA_DATE = '2027-01-04';
 
-const INCOMPLETE_HELP_TYPES: HelpType[] = ['carer_counselling', 'support_group', 'aid_rental'];
+export const INCOMPLETE_HELP_TYPES: HelpType[] = [
+  'personal_assistance',
+  'carer_counselling',
+  'support_group',
+  'aid_rental',
+  'home_health',
+];
 
 const SHARED_FIELDS = {
   id: 'sample',

@@ -1,4 +1,3 @@
-
 import type { Device } from '@/device/device';
 import { COUNTRY_LANGUAGES, type CountryCode } from '@/domain/country';
 import type { Dataset } from '@/domain/dataset';
