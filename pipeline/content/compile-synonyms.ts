@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { createKeyTable, findRowsByPrefix } from '@/domain/key-table';
 import { AGE_GROUPS, TARGET_GROUPS } from '@/domain/provider';
 import {
   type ContentIndex,
@@ -21,14 +22,14 @@ const PhraseListSchema = v.pipe(
 );
 
 function createTagListSchema(contentIndexes: ContentIndex[]): v.GenericSchema<unknown, string[]> {
-  const knownWords = new Set([
-    ...contentIndexes.flatMap((index) => index.words),
+  const knownTags = new Set([
+    ...contentIndexes.flatMap((index) => findRowsByPrefix(index.words, TAG_PREFIX)).map((row) => row.key),
     ...[...TARGET_GROUPS, ...AGE_GROUPS].map((group) => createTag('group', group)),
   ]);
   const tagSchema = v.pipe(
     v.string(),
     v.check(
-      (target) => knownWords.has(TAG_PREFIX + target),
+      (target) => knownTags.has(TAG_PREFIX + target),
       (issue) => `Unknown target "${issue.input}"`,
     ),
     v.transform((target) => TAG_PREFIX + target),
@@ -60,8 +61,7 @@ export function compileSynonyms(filePath: string, contentIndexes: ContentIndex[]
   return {
     table: {
       stopWords,
-      phrases: phrases.map(({ key }) => key),
-      groupIndexes: phrases.map(({ groupIndex }) => groupIndex),
+      phrases: createKeyTable(phrases.map(({ key, groupIndex }) => [key, String(groupIndex)])),
       tagGroups: file.groups.map(({ targets }) => targets),
     },
     czechPhrases: file.groups.flatMap(({ cs }) => cs),

@@ -1,9 +1,11 @@
 import type { Directory, DistrictSummary } from '@/domain/dataset';
+import { findRows, type KeyRow } from '@/domain/key-table';
 import { getMatchRank, MATCH_RANK, parseSearchTerms } from '@/domain/text-match';
 
-import { sortByScore } from './sort-by-score';
+import { readMunicipality } from './municipalities';
 
 const MAX_MUNICIPALITY_COUNT = 50;
+const RANKS = [MATCH_RANK.exact, MATCH_RANK.wordPrefix, MATCH_RANK.substring];
 const POSTAL_AREA_LENGTH = 3;
 const SPACED_POSTAL_CODE = /\b(\d{3})\s(\d{1,2})\b/;
 const NUMBER = /^\d+$/;
@@ -42,25 +44,46 @@ export function searchLocations(directory: Directory, query: string): LocationMa
 
 /** Searches the names of `districts` and of their municipalities. */
 function searchNames(directory: Directory, districts: DistrictSummary[], terms: string[]): LocationMatches {
-  const { names, districtIds, searchKeys } = directory.municipalities;
-  const districtsById = new Map<string | undefined, DistrictSummary>(
-    districts.map((district) => [district.id, district]),
-  );
-  const districtKeys = districts.map((district) => district.searchKey);
-  const municipalityIndexes = rankSearchKeys(searchKeys, terms).filter((index) =>
-    districtsById.has(districtIds[index]),
+  const districtsById = new Map(districts.map((district) => [district.id, district]));
+  const rows = findMunicipalityRows(directory, terms, (row) =>
+    districtsById.has(readMunicipality(directory, row).districtId),
   );
 
   return {
     isPostalCodeQuery: false,
-    districts: rankSearchKeys(districtKeys, terms).flatMap((index) => districts[index] ?? []),
-    municipalities: municipalityIndexes.slice(0, MAX_MUNICIPALITY_COUNT).flatMap((index) => {
-      const name = names[index];
-      const district = districtsById.get(districtIds[index]);
-      return name && district ? { name, district } : [];
+    districts: RANKS.flatMap((rank) =>
+      districts.filter(({ searchKey }) => getMatchRank(searchKey, terms) === rank),
+    ),
+    municipalities: rows.slice(0, MAX_MUNICIPALITY_COUNT).flatMap((row) => {
+      const { name, districtId } = readMunicipality(directory, row);
+      const district = districtsById.get(districtId);
+      return district ? { name, district } : [];
     }),
-    hasMoreMunicipalities: municipalityIndexes.length > MAX_MUNICIPALITY_COUNT,
+    hasMoreMunicipalities: rows.length > MAX_MUNICIPALITY_COUNT,
   };
+}
+
+/** Returns the matches by rank, then by population. It stops at one more than the picker shows. */
+function findMunicipalityRows(
+  directory: Directory,
+  terms: string[],
+  isIncluded: (row: KeyRow) => boolean,
+): KeyRow[] {
+  // The longest term is usually in the fewest names.
+  const longestTerm = terms.reduce((longest, term) => (term.length > longest.length ? term : longest), '');
+  const requiredTexts = {
+    [MATCH_RANK.exact]: ` ${longestTerm} `,
+    [MATCH_RANK.wordPrefix]: ` ${longestTerm}`,
+    [MATCH_RANK.substring]: longestTerm,
+  };
+
+  const rows: KeyRow[] = [];
+  for (const rank of RANKS) {
+    const isMatch = (row: KeyRow): boolean => getMatchRank(row.key, terms) === rank && isIncluded(row);
+    const maxCount = MAX_MUNICIPALITY_COUNT + 1 - rows.length;
+    rows.push(...findRows(directory.municipalities, requiredTexts[rank], isMatch, maxCount));
+  }
+  return rows;
 }
 
 function searchPostalCode(
@@ -86,15 +109,4 @@ function findDistrictIdsByPostalCode({ districtIdsByPostalCode }: Directory, dig
     postalCode.startsWith(prefix),
   );
   return new Set(postalCodes.flatMap((postalCode) => districtIdsByPostalCode[postalCode] ?? []));
-}
-
-/** Returns the indexes of the matching keys: best rank first, then in their original order. */
-function rankSearchKeys(searchKeys: string[], terms: string[]): number[] {
-  const matchIndexes: number[] = [];
-  const ranks = searchKeys.map((searchKey, index) => {
-    const rank = getMatchRank(searchKey, terms);
-    if (rank !== MATCH_RANK.none) matchIndexes.push(index);
-    return rank;
-  });
-  return sortByScore(matchIndexes, ranks);
 }

@@ -3,6 +3,7 @@ import type { CountryCode } from './country';
 import type { DataSource } from './data-source';
 import type { CountedDistrict } from './district';
 import type { HelpType } from './help-type';
+import type { KeyTable } from './key-table';
 import type { Provider } from './provider';
 import type { ProviderIndex, Vocabulary } from './search-index';
 
@@ -34,9 +35,6 @@ export type Listing = {
   searchKey: string;
 };
 
-/** Parallel arrays, most populous first: Hermes loads them several times faster than objects. */
-export type MunicipalityTable = { names: string[]; districtIds: string[]; searchKeys: string[] };
-
 export type Directory = {
   country: Country;
   /** Sorted by region, then by name. */
@@ -45,7 +43,8 @@ export type Directory = {
   listingsByDistrictId: Record<string, Listing[]>;
   /** One district that lists the provider. */
   districtIdByProviderId: Record<string, string>;
-  municipalities: MunicipalityTable;
+  /** By search key, most populous first. A value is the district's id, a space and the name. */
+  municipalities: KeyTable;
   districtIdsByPostalCode: Record<string, string[]>;
   searchIndex: ProviderIndex;
   vocabulary: Vocabulary;

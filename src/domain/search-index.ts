@@ -1,9 +1,11 @@
 import type { LinkTarget } from './article';
+import type { KeyTable } from './key-table';
 
-/** A posting is `entryIndex * POSTING_BASE + weight`. */
-export const POSTING_BASE = 10;
+/** A posting is a number with a weight in its lowest bits and the index of an entry above them. */
+export const WEIGHT_BIT_COUNT = 4;
+export const MAX_WEIGHT = 2 ** WEIGHT_BIT_COUNT - 1;
 
-/** The weight of a word by the field that holds it. Each is below `POSTING_BASE`. */
+/** The weight of a word by the field that holds it. */
 export const FIELD_WEIGHTS = {
   // A location outweighs a name: "hospic brno" asks for Brno, not for "Charita Brno" in Jihlava.
   town: 9,
@@ -26,10 +28,8 @@ export const MAX_SYNONYM_TARGET_COUNT = 12;
 /** An inverted index over numbered entries. */
 export type WordIndex = {
   entryCount: number;
-  /** Normalised words and tags, in code unit order. */
-  words: string[];
-  /** The postings of each word as JSON text, so that a query parses only those that it needs. */
-  postingLists: string[];
+  /** Sorted words and tags. A value is a JSON array of postings, so a query parses only those that it needs. */
+  words: KeyTable;
 };
 
 /** Its entries are the listings of every district. */
@@ -44,15 +44,13 @@ export type SearchTarget = Exclude<LinkTarget, { kind: 'web' }>;
 
 export type ContentIndex = WordIndex & { targets: SearchTarget[] };
 
-/** The words to which a typing error can be corrected, most frequent first. The arrays are parallel. */
-export type Vocabulary = { searchKeys: string[]; spellings: string[] };
+/** The words to which a typing error can be corrected, most frequent first. A value is the word's spelling. */
+export type Vocabulary = KeyTable;
 
 export type SynonymTable = {
   stopWords: string[];
-  /** Search keys without stop words, in code unit order. */
-  phrases: string[];
-  /** For each phrase, its index in `tagGroups`. */
-  groupIndexes: number[];
+  /** Sorted search keys without stop words. A value is an index into `tagGroups`. */
+  phrases: KeyTable;
   /** What a phrase finds, best first. */
   tagGroups: string[][];
 };

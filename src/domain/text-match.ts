@@ -34,12 +34,16 @@ export function getTermRank(searchKey: string, term: string): MatchRank {
 /** Ranks how well `searchKey` matches all of `terms`, in any order. An exact match has no further word. */
 export function getMatchRank(searchKey: string, terms: string[]): MatchRank {
   let rank: MatchRank = MATCH_RANK.exact;
-  // An iterator for each of thousands of keys would double the time of a keystroke on Hermes.
-  for (let index = 0; index < terms.length && rank !== MATCH_RANK.none; index += 1) {
-    const termRank = getTermRank(searchKey, terms[index] ?? '');
+  for (const term of terms) {
+    const termRank = getTermRank(searchKey, term);
+    if (termRank === MATCH_RANK.none) return termRank;
     if (termRank < rank) rank = termRank;
   }
   return rank === MATCH_RANK.exact && hasOtherWords(searchKey, terms) ? MATCH_RANK.wordPrefix : rank;
+}
+
+export function hasAllTerms(searchKey: string, terms: string[]): boolean {
+  return terms.every((term) => getTermRank(searchKey, term) !== MATCH_RANK.none);
 }
 
 function hasOtherWords(searchKey: string, terms: string[]): boolean {

@@ -28,9 +28,12 @@ export type ParsedRecords =
 
 type MutableUserData = Omit<UserData, 'savedItems'> & { savedItems: Map<string, SavedItem> };
 
-/** Validates each record separately, so that an invalid one affects no other. */
-export function parseRecords(entries: readonly (readonly [string, string | null])[]): ParsedRecords {
-  const userData: MutableUserData = { ...EMPTY_USER_DATA, savedItems: new Map() };
+/** Adds `entries` to a copy of `baseData`. Each is validated separately, so that an invalid one affects no other. */
+export function parseRecords(
+  entries: readonly (readonly [string, string | null])[],
+  baseData = EMPTY_USER_DATA,
+): ParsedRecords {
+  const userData: MutableUserData = { ...baseData, savedItems: new Map(baseData.savedItems) };
   const invalidEntries: StorageEntry[] = [];
 
   for (const [key, text] of entries) {

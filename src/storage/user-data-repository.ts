@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/device/key-value-storage';
-import type { UserData } from '@/domain/user-data';
+import { EMPTY_USER_DATA, type UserData } from '@/domain/user-data';
 
 import { isWithinByteLimit } from './json-text';
 import { type ParsedRecords, parseRecords } from './parse-records';
@@ -12,6 +12,9 @@ import {
   type StorageEntry,
 } from './records';
 
+/** Validating this many saved items takes less than half a frame on Hermes. */
+const READ_BATCH_SIZE = 40;
+
 /** The only caller of the key-value storage. Each method rejects when the storage does. */
 export type UserDataRepository = {
   readRecords: () => Promise<ParsedRecords>;
@@ -23,10 +26,25 @@ export type UserDataRepository = {
 export function createUserDataRepository(storage: KeyValueStorage): UserDataRepository {
   let pendingQuarantineEntries: StorageEntry[] = [];
 
+  async function readInBatches(keys: string[]): Promise<ParsedRecords> {
+    let userData = EMPTY_USER_DATA;
+    const invalidEntries: StorageEntry[] = [];
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      const batch = parseRecords(
+        await storage.multiGet(keys.slice(start, start + READ_BATCH_SIZE)),
+        userData,
+      );
+      if (batch.status === 'newer_version') return batch;
+
+      userData = batch.userData;
+      invalidEntries.push(...batch.invalidEntries);
+    }
+    return { status: 'parsed', userData, invalidEntries };
+  }
+
   async function readRecords(): Promise<ParsedRecords> {
     const keys = await storage.getAllKeys();
-    const recordKeys = keys.filter(isRecordKey);
-    const result = parseRecords(recordKeys.length > 0 ? await storage.multiGet(recordKeys) : []);
+    const result = await readInBatches(keys.filter(isRecordKey));
     if (result.status === 'newer_version') return result;
 
     const quarantinedCount = keys.filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX)).length;

@@ -1,3 +1,4 @@
+import { findRows, readValue } from '@/domain/key-table';
 import type { Vocabulary } from '@/domain/search-index';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
@@ -7,26 +8,23 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 export function correctSpelling(word: string, vocabularies: Vocabulary[]): string | undefined {
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return undefined;
 
-  let maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-  let nearestSpelling: string | undefined;
-  for (const { searchKeys, spellings } of vocabularies) {
-    searchKeys.forEach((searchKey, index) => {
-      // The first letter is rarely mistyped, and comparing it skips most of the vocabulary.
-      if (searchKey[0] !== word[0] || Math.abs(searchKey.length - word.length) > maxDistance) return;
-
-      while (maxDistance > 0 && isWithinEditDistance(word, searchKey, maxDistance)) {
-        nearestSpelling = spellings[index];
-        maxDistance -= 1;
-      }
-    });
-  }
-  return nearestSpelling;
+  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  const isNear = ({ key }: { key: string }): boolean => isWithinEditDistance(word, key, maxDistance);
+  // The first letter is rarely mistyped, and requiring it skips most of the vocabulary.
+  const candidates = vocabularies.flatMap((vocabulary) =>
+    findRows(vocabulary, ` ${word.charAt(0)}`, isNear).map((row) => ({
+      key: row.key,
+      spelling: readValue(vocabulary, row),
+    })),
+  );
+  const nearestCandidate = candidates.find(({ key }) => isWithinEditDistance(word, key, 1)) ?? candidates[0];
+  return nearestCandidate?.spelling;
 }
 
 /** An edit replaces, inserts or deletes a letter, or transposes two adjacent letters. */
 function isWithinEditDistance(first: string, second: string, maxDistance: number): boolean {
   if (first === second) return true;
-  if (maxDistance === 0) return false;
+  if (maxDistance === 0 || Math.abs(first.length - second.length) > maxDistance) return false;
 
   let index = 0;
   while (first[index] === second[index]) index += 1;

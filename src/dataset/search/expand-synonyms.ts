@@ -1,14 +1,13 @@
-import { MAX_SYNONYM_TARGET_COUNT, POSTING_BASE, type SynonymTable } from '@/domain/search-index';
+import { findRowsByPrefix, readValue } from '@/domain/key-table';
+import { MAX_SYNONYM_TARGET_COUNT, MAX_WEIGHT, type SynonymTable } from '@/domain/search-index';
 import { getWordRank, type SearchTerm } from '@/domain/search-term';
 import { MATCH_RANK } from '@/domain/text-match';
-
-import { visitPrefixRange } from './prefix-range';
 
 /** Fewer typed letters are the start of too many phrases. */
 const MIN_PARTIAL_PHRASE_LENGTH = 3;
 
 /** Above any score of a match in the text, so that the editor's order of a phrase's targets decides. */
-const TARGET_SCORE_STEP = POSTING_BASE * MATCH_RANK.exact;
+const TARGET_SCORE_STEP = MAX_WEIGHT * MATCH_RANK.exact;
 export const COMPLETE_PHRASE_SCORE = (MAX_SYNONYM_TARGET_COUNT + 1) * TARGET_SCORE_STEP;
 
 /** A term with the tags that it stands for as part of a synonym phrase. */
@@ -25,15 +24,16 @@ type PhraseMatch = {
 
 export function expandSynonyms(terms: SearchTerm[], synonyms: SynonymTable): ExpandedTerm[] {
   const matches: PhraseMatch[] = [];
-  for (const term of terms) {
-    visitPrefixRange(synonyms.phrases, term.commonPrefix, (phrase, index) => {
-      const words = phrase.split(' ');
-      if (getWordRank(words[0] ?? '', term) === MATCH_RANK.none) return;
+  // No phrase starts with a one-letter word, and hundreds start with any one letter.
+  for (const term of terms.filter(({ text }) => text.length > 1)) {
+    for (const row of findRowsByPrefix(synonyms.phrases, term.commonPrefix)) {
+      const words = row.key.split(' ');
+      if (getWordRank(words[0] ?? '', term) === MATCH_RANK.none) continue;
 
       const match = matchPhrase(words, terms);
-      const tags = synonyms.tagGroups[synonyms.groupIndexes[index] ?? -1];
-      if (match && tags) matches.push({ ...match, tags });
-    });
+      const tags = match && synonyms.tagGroups[Number(readValue(synonyms.phrases, row))];
+      if (tags) matches.push({ ...match, tags });
+    }
   }
 
   return terms.map((term) => {

@@ -5,6 +5,7 @@ import { parseSearchTerms } from '@/domain/text-match';
 
 import { type ExpandedTerm, expandSynonyms } from './expand-synonyms';
 import { joinPostalCode } from '../location-search';
+import { findMunicipalities } from '../municipalities';
 
 export function parseQuery(query: string, directory: Directory, synonyms: SynonymTable): ExpandedTerm[] {
   const words = removeStopWords(parseSearchTerms(joinPostalCode(query)), synonyms.stopWords);
@@ -26,5 +27,5 @@ export function isDistrictName(word: string, directory: Directory): boolean {
 }
 
 export function isTownName(word: string, directory: Directory): boolean {
-  return isDistrictName(word, directory) || directory.municipalities.searchKeys.includes(word);
+  return isDistrictName(word, directory) || findMunicipalities(directory, word).length > 0;
 }

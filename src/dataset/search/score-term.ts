@@ -1,42 +1,38 @@
-import { POSTING_BASE, type WordIndex } from '@/domain/search-index';
-import { getWordRank } from '@/domain/search-term';
+import { findRowsByPrefix, type KeyRow, readValue } from '@/domain/key-table';
+import { MAX_WEIGHT, TAG_PREFIX, WEIGHT_BIT_COUNT, type WordIndex } from '@/domain/search-index';
+import { getWordRank, type SearchTerm } from '@/domain/search-term';
 import { MATCH_RANK } from '@/domain/text-match';
 
 import type { ExpandedTerm } from './expand-synonyms';
-import { findLowerBound, visitPrefixRange } from './prefix-range';
 
 /** Returns the score of each entry: that of its best tag plus that of its best word, or 0 without a match. */
-export function scoreTerm(index: WordIndex, term: ExpandedTerm): Uint16Array {
-  const scores = new Uint16Array(index.entryCount);
+export function scoreTerm({ entryCount, words }: WordIndex, term: ExpandedTerm): Uint16Array {
+  const scores = new Uint16Array(entryCount);
 
-  function raiseScores(wordIndex: number, factor: number, baseScores?: Uint16Array): void {
-    const postings: number[] = JSON.parse(index.postingLists[wordIndex] ?? '[]');
+  function raiseScores(row: KeyRow, factor: number, baseScores?: Uint16Array): void {
+    const postings: number[] = JSON.parse(readValue(words, row));
     postings.forEach((posting) => {
-      const weight = posting % POSTING_BASE;
-      const entryIndex = (posting - weight) / POSTING_BASE;
-      const score = (baseScores?.[entryIndex] ?? 0) + weight * factor;
+      const entryIndex = posting >> WEIGHT_BIT_COUNT;
+      const score = (baseScores?.[entryIndex] ?? 0) + (posting & MAX_WEIGHT) * factor;
       if (score > (scores[entryIndex] ?? 0)) scores[entryIndex] = score;
     });
   }
 
-  term.scoresByTag.forEach((score, tag) => {
-    const wordIndex = findLowerBound(index.words, tag);
-    if (index.words[wordIndex] === tag) raiseScores(wordIndex, score);
-  });
+  for (const row of term.scoresByTag.size > 0 ? findRowsByPrefix(words, TAG_PREFIX) : []) {
+    const score = term.scoresByTag.get(row.key);
+    if (score !== undefined) raiseScores(row, score);
+  }
 
   const tagScores = scores.slice();
-  visitPrefixRange(index.words, term.commonPrefix, (word, wordIndex) => {
-    const rank = getWordRank(word, term);
-    if (rank !== MATCH_RANK.none) raiseScores(wordIndex, rank, tagScores);
+  findRowsByPrefix(words, term.commonPrefix).forEach((row) => {
+    const rank = getWordRank(row.key, term);
+    if (rank !== MATCH_RANK.none) raiseScores(row, rank, tagScores);
   });
   return scores;
 }
 
-/** True where `term` matches a word of `index`. */
-export function hasMatchingWord(index: WordIndex, term: ExpandedTerm): boolean {
-  let hasMatch = false;
-  visitPrefixRange(index.words, term.commonPrefix, (word) => {
-    hasMatch ||= getWordRank(word, term) !== MATCH_RANK.none;
-  });
-  return hasMatch;
+export function hasMatchingWord({ words }: WordIndex, term: SearchTerm): boolean {
+  return findRowsByPrefix(words, term.commonPrefix).some(
+    (row) => getWordRank(row.key, term) !== MATCH_RANK.none,
+  );
 }

@@ -3,7 +3,7 @@ import type { District } from '@/domain/district';
 
 import type { ExpandedTerm } from './expand-synonyms';
 import { scoreTerm } from './score-term';
-import { sortByScore } from '../sort-by-score';
+import { sortByScore } from './sort-by-score';
 
 const PROVIDER_AREAS = ['district', 'neighbours', 'country'] as const;
 

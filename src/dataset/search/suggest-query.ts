@@ -8,6 +8,7 @@ import { correctSpelling } from './correct-spelling';
 import type { ExpandedTerm } from './expand-synonyms';
 import { isDistrictName, isTownName } from './parse-query';
 import { hasMatchingWord } from './score-term';
+import { findMunicipalities } from '../municipalities';
 
 /** A query with more unknown words is a sentence, not a typing error. */
 const MAX_REPLACED_WORD_COUNT = 2;
@@ -49,8 +50,7 @@ export function suggestQuery(
 function formatTownDistrict(townKey: string, directory: Directory, origin: District): string | undefined {
   if (isDistrictName(townKey, directory)) return undefined;
 
-  const { searchKeys, districtIds } = directory.municipalities;
-  const townDistrictIds = districtIds.filter((_, index) => searchKeys[index] === townKey);
+  const townDistrictIds = findMunicipalities(directory, townKey).map(({ districtId }) => districtId);
   if (townDistrictIds.includes(origin.id)) return `${DISTRICT_WORD} ${origin.name}`;
 
   const district = directory.districts.find(({ id }) => id === townDistrictIds[0]);

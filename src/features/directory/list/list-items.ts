@@ -3,7 +3,7 @@ import type { Directory, Listing } from '@/domain/dataset';
 import type { District } from '@/domain/district';
 import type { HelpType } from '@/domain/help-type';
 import { evaluateFilters, type ProviderFilter } from '@/domain/provider-filter';
-import { getMatchRank, MATCH_RANK, parseSearchTerms } from '@/domain/text-match';
+import { hasAllTerms, parseSearchTerms } from '@/domain/text-match';
 
 export type ProviderItem = { kind: 'provider'; key: string; listing: Listing; district: District };
 
@@ -37,9 +37,7 @@ export function buildListItems(
   { query, filters, hasDistrictHeadings }: ListCriteria,
 ): ListItem[] {
   const terms = parseSearchTerms(query);
-  const textMatches = providerItems.filter(
-    ({ listing }) => getMatchRank(listing.searchKey, terms) !== MATCH_RANK.none,
-  );
+  const textMatches = providerItems.filter(({ listing }) => hasAllTerms(listing.searchKey, terms));
   const confirmedItems = textMatches.filter(
     ({ listing }) => evaluateFilters(listing.provider, filters) === 'match',
   );
