@@ -16,6 +16,10 @@ import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { QuestionHeading } from './question-heading';
+import { useHardwareBack } from './use-hardware-back';
+
+// The top bar cannot wrap its text.
+const MAX_PROGRESS_FONT_SIZE = 22;
 
 type QuestionStepProps = {
   question: QuizQuestion;
@@ -37,14 +41,21 @@ export function QuestionStep({
   onNext,
 }: QuestionStepProps): ReactNode {
   const { t } = useTranslation();
-  const { isStacked } = useTheme();
+  const { isStacked, isTablet } = useTheme();
   const questionText = question.text[useSettings().uiLanguage];
   const progressText = t('selfTest.progress', { number: questionNumber, total: questionCount });
   const hasResultLabel = questionNumber === questionCount && !isStacked;
   useAnnouncement(`${progressText}. ${questionText}`);
+  useHardwareBack(onBack);
 
   const progressLabel = (
-    <Text aria-hidden variant="secondaryStrong" color="textMuted" style={styles.progressLabel}>
+    <Text
+      aria-hidden
+      variant="secondaryStrong"
+      color="textMuted"
+      maxFontSize={MAX_PROGRESS_FONT_SIZE}
+      style={styles.progressLabel}
+    >
       {progressText}
     </Text>
   );
@@ -76,7 +87,7 @@ export function QuestionStep({
         <ContentColumn style={styles.content}>
           <QuestionHeading text={questionText} weights={question.weights} />
           {questionNumber === 1 && <Text color="textMuted">{t('selfTest.introduction')}</Text>}
-          <View style={styles.answers}>
+          <View style={[styles.answers, !isTablet && styles.bottomAlignedAnswers]}>
             <RadioGroup
               label={questionText}
               options={QUIZ_ANSWERS.map((value) => ({ value, title: t(`selfTest.answers.${value}`) }))}
@@ -95,7 +106,8 @@ const styles = StyleSheet.create({
   progress: { paddingBottom: SPACING.sm },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, paddingVertical: SPACING.lg },
-  answers: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.sm },
+  answers: { paddingTop: SPACING.sm },
+  bottomAlignedAnswers: { flexGrow: 1, justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   backButton: { flexGrow: 1 },
   nextButton: { flexGrow: 3 },

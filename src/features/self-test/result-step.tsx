@@ -23,6 +23,7 @@ const MAX_FOOTER_FONT_SIZE = 22;
 export function ResultStep({ result, onBack }: { result: SelfTestResult; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const { uiLanguage } = useSettings();
+  const { goBack } = useScreenNavigation();
   const { keepResult } = useUserDataActions();
   const [isKept, setIsKept] = useState(false);
   const { recommendations } = result;
@@ -30,7 +31,7 @@ export function ResultStep({ result, onBack }: { result: SelfTestResult; onBack:
   const title = t(`selfTest.result.${resultKind}.title`);
   const message = t(`selfTest.result.${resultKind}.message`);
   useAnnouncement(`${title}. ${message}`);
-  useHardwareBack(!isKept, onBack);
+  useHardwareBack(isKept ? goBack : onBack);
 
   function handleKeep(): void {
     keepResult(recommendations.map(({ helpType }) => helpType));

@@ -7,7 +7,6 @@ import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { QuestionExitGuard } from './exit-guards';
 import { QuestionStep } from './question-step';
 import { ResultStep } from './result-step';
-import { useHardwareBack } from './use-hardware-back';
 
 /** Questions and result share one route, so the answers exist only in its state and end with it. */
 export function SelfTestScreen(): ReactNode {
@@ -16,13 +15,10 @@ export function SelfTestScreen(): ReactNode {
   const [answers, setAnswers] = useState<QuizAnswers>({});
   const [stepIndex, setStepIndex] = useState(0);
   const question = questions[stepIndex];
-  const hasPreviousStep = stepIndex > 0;
 
   function showPreviousStep(): void {
     setStepIndex(stepIndex - 1);
   }
-
-  useHardwareBack(question !== undefined && hasPreviousStep, showPreviousStep);
 
   if (!question)
     return <ResultStep result={evaluateSelfTest(questions, answers)} onBack={showPreviousStep} />;
@@ -35,7 +31,7 @@ export function SelfTestScreen(): ReactNode {
         questionCount={questions.length}
         answer={answers[question.id]}
         onAnswer={(answer) => setAnswers({ ...answers, [question.id]: answer })}
-        onBack={hasPreviousStep ? showPreviousStep : goBack}
+        onBack={stepIndex > 0 ? showPreviousStep : goBack}
         onNext={() => setStepIndex(stepIndex + 1)}
       />
       <QuestionExitGuard isEnabled={Object.keys(answers).length > 0} />

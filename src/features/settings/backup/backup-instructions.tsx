@@ -20,6 +20,10 @@ export function BackupInstructions({
 }: BackupInstructionsProps): ReactNode {
   const { t } = useTranslation();
   const title = t(isFirstRun ? 'settings.backup.firstRunTitle' : 'settings.backup.title');
+  const importSteps = t('settings.backup.importSteps', {
+    returnObjects: true,
+    linkLabel: t('onboarding.importBackup'),
+  });
   const importHint = <Notice tone="neutral" message={t('settings.backup.importHint')} />;
   const pickButton = (
     <Button
@@ -43,7 +47,7 @@ export function BackupInstructions({
         <>
           <ExportSection />
           <Section title={t('settings.backup.newPhone')}>
-            <StepList steps={t('settings.backup.importSteps', { returnObjects: true })} />
+            <StepList steps={importSteps} />
             {importHint}
             {pickButton}
           </Section>

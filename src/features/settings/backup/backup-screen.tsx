@@ -1,6 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
 
 import { useDistrict } from '@/hooks/use-district';
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 
 import { BackupInstructions } from './backup-instructions';
 import { ImportError } from './import-error';
@@ -13,12 +16,31 @@ export function BackupScreen(): ReactNode {
   // Read once, because an import can set the district.
   const [isFirstRun] = useState(district === undefined);
   const { state, isPicking, pickFile, confirmImport, cancelImport } = useBackupImport();
+  const { goBack } = useScreenNavigation();
+
+  // An imported district removes the first-run screen from the stack, and Android's default would exit the app.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [goBack]),
+  );
 
   switch (state.status) {
     case 'idle':
       return <BackupInstructions isFirstRun={isFirstRun} isPicking={isPicking} onPickFile={pickFile} />;
     case 'valid':
-      return <ImportPreview backup={state.backup} onConfirm={confirmImport} onCancel={cancelImport} />;
+      return (
+        <ImportPreview
+          backup={state.backup}
+          isFirstRun={isFirstRun}
+          onConfirm={confirmImport}
+          onCancel={cancelImport}
+        />
+      );
     case 'imported':
       return <ImportOutcome hasChanges isFirstRun={isFirstRun} />;
     default:

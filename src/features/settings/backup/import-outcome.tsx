@@ -5,9 +5,9 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDistrict } from '@/hooks/use-district';
 import { useUserData } from '@/hooks/use-user-data';
 import { ROUTES } from '@/navigation/routes';
+import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen/screen';
@@ -20,10 +20,10 @@ const OUTCOME_APPEARANCE = {
   unchanged: { icon: CheckCircleIcon, tone: 'neutral' },
 } as const;
 
-type ImportOutcomeProps = { hasChanges: boolean; isFirstRun?: boolean };
+type ImportOutcomeProps = { hasChanges: boolean; isFirstRun: boolean };
 
 /** Follows `writeStatus`, because after a failed write the data is only in memory. The shell offers the retry. */
-export function ImportOutcome({ hasChanges, isFirstRun = false }: ImportOutcomeProps): ReactNode {
+export function ImportOutcome({ hasChanges, isFirstRun }: ImportOutcomeProps): ReactNode {
   const { t } = useTranslation();
   const writeStatus = useUserData((state) => state.writeStatus);
   const outcome = writeStatus === 'saved' && !hasChanges ? 'unchanged' : writeStatus;
@@ -43,9 +43,9 @@ export function ImportOutcome({ hasChanges, isFirstRun = false }: ImportOutcomeP
 function NextStepButton({ isFirstRun }: { isFirstRun: boolean }): ReactNode {
   const { t } = useTranslation();
   const hasSavedItems = useUserData((state) => state.savedItems.size > 0);
-  const startRoute = useDistrict() ? ROUTES.home : ROUTES.welcome;
+  const { resetToStart } = useScreenNavigation();
 
   if (hasSavedItems && !isFirstRun)
     return <Button label={t('settings.backup.showSaved')} onPress={() => router.dismissTo(ROUTES.saved)} />;
-  return <Button label={t('settings.backup.continue')} onPress={() => router.dismissTo(startRoute)} />;
+  return <Button label={t('settings.backup.continue')} onPress={resetToStart} />;
 }

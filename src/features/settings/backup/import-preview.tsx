@@ -19,16 +19,21 @@ import { ImportOutcome } from './import-outcome';
 
 const MAX_LISTED_ITEM_COUNT = 5;
 
-type ImportPreviewProps = { backup: Backup; onConfirm: (backup: Backup) => void; onCancel: () => void };
+type ImportPreviewProps = {
+  backup: Backup;
+  isFirstRun: boolean;
+  onConfirm: (backup: Backup) => void;
+  onCancel: () => void;
+};
 
-export function ImportPreview({ backup, onConfirm, onCancel }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ backup, isFirstRun, onConfirm, onCancel }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const userData = useUserData((state) => state);
   const preview = previewImport(userData, backup);
   const title = t('settings.backup.preview.title');
   const subtitle = t('settings.backup.preview.subtitle', { date: formatDate(backup.exportedAt) });
   useAnnouncement(preview.hasChanges ? `${title}. ${subtitle}` : null);
-  if (!preview.hasChanges) return <ImportOutcome hasChanges={false} />;
+  if (!preview.hasChanges) return <ImportOutcome hasChanges={false} isFirstRun={isFirstRun} />;
 
   const otherChanges: string[] = [];
   if (preview.addedCheckedItemCount > 0)

@@ -36,7 +36,7 @@ export const settings = {
         text: 'Nastavení, uložené služby, poznámky, záznamy o žádostech a hovorech, odškrtnuté úkoly a výsledek testu, pokud si ho ponecháte. Chrání je zámek vašeho telefonu. Odpovědi v testu ani údaje v kalkulačkách se neukládají.',
       },
       sharing: {
-        title: 'O sdílení rozhodujete vy',
+        title: 'Sdílení je jen na vás',
         text: 'Údaje opustí telefon, jen když je sdílíte, tisknete nebo odešlete zálohu. Záloha obsahuje i poznámky a není chráněná heslem.',
       },
       otherApps: {
@@ -97,7 +97,7 @@ export const settings = {
     ],
     importSteps: [
       'Uložte si soubor do telefonu, třeba z přílohy e-mailu.',
-      'Nainstalujte Oporu a otevřete tuto stránku z první obrazovky nebo z Nastavení.',
+      'Nainstalujte Oporu a zvolte „{{linkLabel}}“. Pokud už ji používáte, pokračujte tady.',
       'Vyberte soubor, jehož název začíná „opora-zaloha“.',
     ],
     firstRunSteps: [
@@ -150,7 +150,7 @@ export const settings = {
       added: 'Přibude do uložených ({{total}})',
       merged: 'Doplní se ({{total}})',
       mergedHint:
-        'Poznámka v tomto telefonu zůstane. Pokud je v záloze jiná, najdete ji mezi záznamy hovorů.',
+        'Poznámka v tomto telefonu zůstane. Pokud je v záloze jiná, najdete ji mezi záznamy hovorů. Stav žádosti platí ten novější.',
       remaining_one: 'a {{count}} další',
       remaining_few: 'a {{count}} další',
       remaining_other: 'a {{count}} dalších',
@@ -168,7 +168,7 @@ export const settings = {
       saving: { title: 'Ukládáme zálohu', message: 'Nechte prosím aplikaci otevřenou.' },
       saved: {
         title: 'Záloha je načtená',
-        message: 'Všechno z ní je teď v tomto telefonu. Až si to projdete, můžete soubor smazat.',
+        message: 'Vaše data jsou teď i v tomto telefonu. Projděte si je, než je ve starém smažete.',
       },
       failed: {
         title: 'Záloha zatím není uložená',

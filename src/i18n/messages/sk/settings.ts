@@ -40,7 +40,7 @@ export const settings: Translation<typeof cs.settings> = {
         text: 'Nastavenia, uložené služby, poznámky, záznamy o žiadostiach a hovoroch, odškrtnuté úlohy a výsledok testu, ak si ho ponecháte. Chráni ich zámka vášho telefónu. Odpovede v teste ani údaje v kalkulačkách sa neukladajú.',
       },
       sharing: {
-        title: 'O zdieľaní rozhodujete vy',
+        title: 'Zdieľanie je len na vás',
         text: 'Údaje opustia telefón, len keď ich zdieľate, tlačíte alebo odošlete zálohu. Záloha obsahuje aj poznámky a nie je chránená heslom.',
       },
       otherApps: {
@@ -101,7 +101,7 @@ export const settings: Translation<typeof cs.settings> = {
     ],
     importSteps: [
       'Uložte si súbor do telefónu, napríklad z prílohy e-mailu.',
-      'Nainštalujte Oporu a otvorte túto stránku z prvej obrazovky alebo z Nastavení.',
+      'Nainštalujte Oporu a zvoľte „{{linkLabel}}“. Ak ju už používate, pokračujte tu.',
       'Vyberte súbor, ktorého názov sa začína „opora-zaloha“.',
     ],
     firstRunSteps: [
@@ -154,7 +154,7 @@ export const settings: Translation<typeof cs.settings> = {
       added: 'Pribudne do uložených ({{total}})',
       merged: 'Doplní sa ({{total}})',
       mergedHint:
-        'Poznámka v tomto telefóne zostane. Ak je v zálohe iná, nájdete ju medzi záznamami hovorov.',
+        'Poznámka v tomto telefóne zostane. Ak je v zálohe iná, nájdete ju medzi záznamami hovorov. Stav žiadosti platí ten novší.',
       remaining_one: 'a {{count}} ďalšia',
       remaining_few: 'a {{count}} ďalšie',
       remaining_other: 'a {{count}} ďalších',
@@ -172,7 +172,7 @@ export const settings: Translation<typeof cs.settings> = {
       saving: { title: 'Ukladáme zálohu', message: 'Nechajte, prosím, aplikáciu otvorenú.' },
       saved: {
         title: 'Záloha je načítaná',
-        message: 'Všetko z nej je teraz v tomto telefóne. Keď si to prejdete, môžete súbor vymazať.',
+        message: 'Vaše údaje sú teraz aj v tomto telefóne. Prejdite si ich skôr, ako ich v starom vymažete.',
       },
       failed: {
         title: 'Záloha zatiaľ nie je uložená',
