@@ -1,5 +1,5 @@
-import { compileContent } from '../../../pipeline/content/compile-content';
 import { estimateCzechAllowance, listAssessedNeeds, type CzechAllowanceInput } from './czech-allowance';
+import { compileContent } from '../../../pipeline/content/compile-content';
 
 const { rateTable } = compileContent().countries.CZ;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { compileContent } from '../../../pipeline/content/compile-content';
 import { calculateMonthlyPrice, estimateCzechHomeCost, estimateSlovakHomeCost } from './home-cost';
+import { compileContent } from '../../../pipeline/content/compile-content';
 
 const { CZ, SK } = compileContent().countries;
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 2000 };

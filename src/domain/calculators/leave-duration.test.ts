@@ -1,5 +1,5 @@
-import { compileContent } from '../../../pipeline/content/compile-content';
 import { getMaxDayCount, LEAVE_TYPES, parseDayCount } from './leave-duration';
+import { compileContent } from '../../../pipeline/content/compile-content';
 
 const { countries } = compileContent();
 

@@ -2,7 +2,7 @@ import type { CountryCode } from '../country';
 import type { RateTable } from '../rate';
 import { getRate } from './rates';
 
-export type LeaveType = { id: 'short_term' | 'lone_parent' | 'long_term'; maxDaysKey: string };
+type LeaveType = { id: 'short_term' | 'lone_parent' | 'long_term'; maxDaysKey: string };
 
 export const LEAVE_TYPES: Record<CountryCode, [LeaveType, ...LeaveType[]]> = {
   CZ: [

@@ -1,5 +1,5 @@
-import { compileContent } from '../../../pipeline/content/compile-content';
 import { estimateCzechLeaveIncome, estimateSlovakLeaveIncome } from './leave-income';
+import { compileContent } from '../../../pipeline/content/compile-content';
 
 const { CZ, SK } = compileContent().countries;
 

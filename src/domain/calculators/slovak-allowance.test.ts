@@ -1,5 +1,5 @@
-import { compileContent } from '../../../pipeline/content/compile-content';
 import { estimateSlovakAllowance, type SlovakAllowanceInput } from './slovak-allowance';
+import { compileContent } from '../../../pipeline/content/compile-content';
 
 const { rateTable } = compileContent().countries.SK;
 

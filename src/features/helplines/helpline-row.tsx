@@ -26,18 +26,21 @@ export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
 
   return (
     <Touchable label={formatCallLabel(t, helpline)} onPress={() => onCall(helpline.phone)} style={styles.row}>
-      <View style={styles.header}>
-        <View style={styles.headerTexts}>
+      <View style={[styles.header, !isNarrow && styles.horizontalHeader]}>
+        <View style={!isNarrow && styles.headerTexts}>
           <Text variant="bodyStrong">{helpline.name}</Text>
           <Text variant="title" color="primary" maxFontSize={calculateMaxHeadingSize(phoneText, phoneWidth)}>
             {phoneText}
           </Text>
         </View>
-        {!isNarrow && (
-          <View style={styles.callIcon}>
-            <Icon glyph={PhoneIcon} color="onPrimary" weight="fill" />
-          </View>
-        )}
+        <View style={styles.callBadge}>
+          <Icon glyph={PhoneIcon} color="onPrimary" weight="fill" />
+          {isNarrow && (
+            <Text variant="bodyStrong" color="onPrimary">
+              {t('helplines.call')}
+            </Text>
+          )}
+        </View>
       </View>
       <Text variant="secondary">
         <Text variant="secondaryStrong">{`${formatAvailability(t, helpline)}. `}</Text>
@@ -51,13 +54,17 @@ export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { gap: SPACING.xs },
+  horizontalHeader: { flexDirection: 'row', alignItems: 'center' },
   headerTexts: { flex: 1 },
-  callIcon: {
+  callBadge: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZE.touchTarget,
-    height: SIZE.touchTarget,
+    gap: SPACING.sm,
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    marginBottom: SPACING.xs,
     borderRadius: RADIUS.full,
     backgroundColor: colors.primary,
   },

@@ -80,6 +80,6 @@ function formatChecklistItem({ text, detail }: ChecklistItem): string {
   return /[.?!:]$/.test(text) ? `${text} ${detail}` : `${text}. ${detail}`;
 }
 
-function joinSpans(spans: TextSpan[]): string {
+export function joinSpans(spans: TextSpan[]): string {
   return spans.map(({ text }) => text).join('');
 }

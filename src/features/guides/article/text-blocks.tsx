@@ -7,26 +7,35 @@ import { StyleSheet, View } from 'react-native';
 import type { TextSpan } from '@/domain/article';
 import { COUNTRY_LOCALES } from '@/domain/country';
 import { useSettings } from '@/hooks/use-user-data';
+import { insertNoBreakSpaces } from '@/i18n/no-break-spaces';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 
-import { formatListMarker } from './article-text';
+import { formatListMarker, joinSpans } from './article-text';
 
 const CALLOUT_APPEARANCE = {
   tip: { icon: LightbulbIcon, color: 'primary' },
   warning: { icon: WarningIcon, color: 'warning' },
 } as const;
 
+/** An upper estimate of the text font's mean character width in a long word, in em. */
+const CHARACTER_WIDTH = 0.54;
+
+/** At the largest text sizes, it shrinks rather than break a word, inside a list or a callout too. */
 export function Paragraph({ spans }: { spans: TextSpan[] }): ReactNode {
   const { countryCode } = useSettings();
+  const { contentWidth } = useTheme();
+  const words = insertNoBreakSpaces(joinSpans(spans)).split(/[ -]/);
+  const longestWordLength = Math.max(...words.map((word) => word.length));
+  const maxFontSize = Math.floor((contentWidth - 2 * SPACING.lg) / (longestWordLength * CHARACTER_WIDTH));
 
   return (
-    <Text variant="article" accessibilityLanguage={COUNTRY_LOCALES[countryCode]}>
+    <Text variant="article" maxFontSize={maxFontSize} accessibilityLanguage={COUNTRY_LOCALES[countryCode]}>
       {spans.map(({ text, isStrong }, index) => (
-        <Text key={index} variant={isStrong ? 'articleStrong' : 'article'}>
+        <Text key={index} variant={isStrong ? 'articleStrong' : 'article'} maxFontSize={maxFontSize}>
           {text}
         </Text>
       ))}

@@ -6,6 +6,7 @@ export const helplines = {
   alwaysOpen: 'Vyslechnou vás i v noci',
   firstSteps: 'První kroky',
   other: 'Další linky a poradny',
+  call: 'Zavolat',
   nonstop: 'Nonstop',
   unknownHours: 'Provozní dobu nemáme ověřenou',
   free: 'zdarma',

@@ -105,7 +105,7 @@ export const calculators: Translation<typeof cs.calculators> = {
       subtitle: 'Úradu sa nahlási ako neformálny opatrovateľ.',
     },
     dependentChild: {
-      title: 'Ide o nezaopatrené dieťa',
+      title: 'Blízky je nezaopatrené dieťa',
       subtitle:
         'Od 3 rokov, ak sa naň nevypláca rodičovský príspevok ani príspevok na starostlivosť o dieťa.',
     },
@@ -236,7 +236,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     property: {
       title: 'Blízky má majetok alebo úspory',
       subtitle:
-        'Majetok nad {{propertyLimit}}, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná v predchádzajúcich 5 rokoch. Nepočíta sa byt, kde žije manžel či manželka, deti alebo rodičia.',
+        'Majetok nad {{propertyLimit}}, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná za posledných 5 rokov. Nepočíta sa byt, kde žije manžel či manželka, deti alebo rodičia.',
     },
     childIncome: 'Čistý príjem dospelého dieťaťa za mesiac',
     childIncomeHint: 'Nepovinné. Odhadneme, koľko by najviac doplácalo.',

@@ -9,6 +9,7 @@ export const helplines: Translation<typeof cs.helplines> = {
   alwaysOpen: 'Vypočujú vás aj v noci',
   firstSteps: 'Prvé kroky',
   other: 'Ďalšie linky a poradne',
+  call: 'Zavolať',
   nonstop: 'Nonstop',
   unknownHours: 'Prevádzkový čas nemáme overený',
   free: 'bezplatne',
