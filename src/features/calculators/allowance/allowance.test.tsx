@@ -99,7 +99,7 @@ describe('in Slovakia', () => {
   });
 
   test.each([
-    [/^Ide o nezaopatrené dieťa/, /1 210 € mesačne/],
+    [/^Blízky je nezaopatrené dieťa/, /1 210 € mesačne/],
     [/^Opatruje rodina/, /, 300 € mesačne/],
   ])('toggling %s in degree V gives %s', async (checkboxName, name) => {
     const { user } = await renderApp(options);
