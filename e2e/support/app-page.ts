@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { waitForStableLayout } from './viewport';
 import type { ScenarioName } from '../../dev/scenarios/scenario-names';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -73,7 +74,11 @@ export class AppPage {
   }
 
   async typeQuery(query: string): Promise<void> {
+    // react-native-web calls a row's onLayout a task late, and FlashList throws if its list has shrunk by then.
+    await waitForStableLayout(this.page);
     await this.page.getByRole('searchbox').fill(query);
+    // The rows follow the query with a delay, and a recycled row could change under the next tap.
+    await waitForStableLayout(this.page);
   }
 
   async tapTab(label: string): Promise<void> {

@@ -18,8 +18,6 @@ export async function scrollToRow(app: AppPage, label: string): Promise<void> {
 /** Expects the district picker to be open. */
 export async function selectLocation(app: AppPage, locationName: string): Promise<void> {
   await app.typeQuery(locationName);
-  // The rows follow the query with a delay, and a recycled row could change under the tap.
-  await waitForStableLayout(app.page);
   await app.tapButton(locationName);
 }
 
