@@ -12,13 +12,13 @@ const sharedOptions = {
   ),
 };
 
-function createPlatformProject(platform, testPattern) {
+function createPlatformProject(platform, testMatch) {
   const caller = { name: 'metro', bundler: 'metro', platform };
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [testPattern],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { [SOURCE_FILE_PATTERN]: ['babel-jest', { ...BABEL_OPTIONS, caller }] },
@@ -36,7 +36,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: { [SOURCE_FILE_PATTERN]: ['babel-jest', BABEL_OPTIONS] },
     },
-    createPlatformProject('ios', '**/*.test.tsx'),
-    createPlatformProject('android', '**/*.platform.test.tsx'),
+    createPlatformProject('ios', ['**/*.test.tsx', '!**/*.android.test.tsx']),
+    createPlatformProject('android', ['**/*.{platform,android}.test.tsx']),
   ],
 };

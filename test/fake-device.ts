@@ -11,6 +11,7 @@ export type FakeDevice = Device & {
   printedDocuments: string[];
   spokenTexts: string[];
   hasTemporaryFiles: boolean;
+  isScreenLockPrevented: boolean;
 };
 
 export function createFakeDevice({
@@ -26,6 +27,7 @@ export function createFakeDevice({
     printedDocuments: [],
     spokenTexts: [],
     hasTemporaryFiles: false,
+    isScreenLockPrevented: false,
     getCurrentTime: () => new Date(2027, 0, 8, 10),
     getSystemFontScale: () => 1,
     canOpenUrl: async (url) => hasTelephony || !url.startsWith('tel:'),
@@ -54,6 +56,12 @@ export function createFakeDevice({
       return 'finished';
     },
     stopSpeech: async () => {},
+    preventScreenLock: () => {
+      device.isScreenLockPrevented = true;
+      return () => {
+        device.isScreenLockPrevented = false;
+      };
+    },
     ...overrides,
   };
   return device;

@@ -1,8 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
-
-/** BackHandler does nothing under the iOS preset. */
-export const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
+import { DeviceEventEmitter } from 'react-native';
 
 /** Emits the native event, so that BackHandler calls its listeners in their real order. */
 export async function pressHardwareBack(): Promise<void> {

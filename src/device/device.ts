@@ -22,5 +22,7 @@ export type Device = {
   /** Resolves when `text` has been spoken, or when `stopSpeech` interrupts it. */
   speakText: (text: string, locale: string) => Promise<'finished' | 'stopped'>;
   stopSpeech: () => Promise<void>;
+  /** Suspends the automatic screen lock until the returned function is called. */
+  preventScreenLock: () => () => void;
   getSystemFontScale: () => number;
 };

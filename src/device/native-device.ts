@@ -4,6 +4,7 @@ import { Linking, PixelRatio, Share } from 'react-native';
 import type { Device } from './device';
 import { deleteTemporaryFiles, pickFile, shareFile } from './files';
 import { printHtml } from './print';
+import { preventScreenLock } from './screen-lock';
 import { speakText, stopSpeech } from './speech';
 
 export const nativeDevice: Device = {
@@ -26,4 +27,5 @@ export const nativeDevice: Device = {
   deleteTemporaryFiles,
   speakText,
   stopSpeech,
+  preventScreenLock,
 };

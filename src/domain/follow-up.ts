@@ -19,10 +19,13 @@ export function calculateFollowUpDate(interval: FollowUpInterval, now: Date): st
   return toIsoDate(dayjs(now).add(count, unit).toDate());
 }
 
+export function isFollowUpDue(followUpDate: string | null, now: Date): boolean {
+  return followUpDate !== null && followUpDate <= toIsoDate(now);
+}
+
 /** Returns the items whose follow-up date is today or earlier, longest overdue first. */
 export function listDueFollowUps(items: Iterable<SavedItem>, now: Date): FollowUpItem[] {
-  const today = toIsoDate(now);
   return Array.from(items)
-    .filter((item): item is FollowUpItem => item.followUpDate !== null && item.followUpDate <= today)
+    .filter((item): item is FollowUpItem => isFollowUpDue(item.followUpDate, now))
     .sort((first, second) => Date.parse(first.followUpDate) - Date.parse(second.followUpDate));
 }

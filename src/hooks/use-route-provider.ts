@@ -9,8 +9,6 @@ import { useRouteParams } from '@/navigation/use-route-params';
 import { useDependencies } from './use-dependencies';
 import { useSettings, useUserData, useUserDataActions } from './use-user-data';
 
-export type { ResolvedProvider };
-
 const ParamsSchema = v.object({ providerId: v.string(), districtId: v.optional(v.string()) });
 
 /** Returns the current record of the route's provider, or its saved copy once it has left the dataset. */

@@ -1,11 +1,12 @@
 export const NO_BREAK_SPACE = '\u00a0';
 
 const SPACE_AFTER_ONE_LETTER_WORD = /(?<=(?:^|[\s(„])[aikosuvz§]) /gi;
-const SPACE_INSIDE_NUMBER = /(?<=\d\.?) (?=\d|%|€|Kč)/g;
+// A long word is not bound to its number, because the pair might not fit a line of large text.
+const SPACE_AFTER_NUMBER = /(?<=\d|[\dIV]\.) (?=[\d%€]|Kč|[a-zá-ž]{3,6}(?![a-zá-ž]))/g;
 
-/** Applies Czech and Slovak line-breaking rules: no break after a one-letter word, or inside a number or date. */
+/** Applies Czech and Slovak line-breaking rules: no break after a one-letter word, inside a number or date, or before a unit. */
 export function insertNoBreakSpaces(text: string): string {
   return text
     .replace(SPACE_AFTER_ONE_LETTER_WORD, NO_BREAK_SPACE)
-    .replace(SPACE_INSIDE_NUMBER, NO_BREAK_SPACE);
+    .replace(SPACE_AFTER_NUMBER, NO_BREAK_SPACE);
 }

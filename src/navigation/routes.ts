@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import type { CalculatorId } from '@/domain/article';
 import type { CountryCode } from '@/domain/country';
 import { isResidentialHelpType, type HelpType } from '@/domain/help-type';
+import type { Provider } from '@/domain/provider';
 
 export const ROUTES = {
   home: '/',
@@ -35,12 +36,17 @@ export function getProviderRoute(params: ProviderParams): Href {
   return { pathname: '/provider/[providerId]', params };
 }
 
-export function getCallQuestionsRoute(params: ProviderParams): Href {
-  return { pathname: '/provider/[providerId]/questions', params };
+export function getCallQuestionsRoute(provider: Provider): Href {
+  return { pathname: '/provider/[providerId]/questions', params: getProviderParams(provider) };
 }
 
-export function getTrackingRoute(params: ProviderParams): Href {
-  return { pathname: '/provider/[providerId]/tracking', params };
+export function getTrackingRoute(provider: Provider): Href {
+  return { pathname: '/provider/[providerId]/tracking', params: getProviderParams(provider) };
+}
+
+/** `districtId` makes the next screen lead with the same site. */
+function getProviderParams({ id, sites }: Provider): { providerId: string; districtId?: string } {
+  return { providerId: id, districtId: sites[0]?.districtId };
 }
 
 export function getComparisonRoute(helpType: HelpType): Href {

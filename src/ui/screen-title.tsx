@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
-import { calculateMaxHeadingSize } from './typography';
 
 const LONG_TITLE_LENGTH = 44;
 const LONG_TITLE_LENGTH_BESIDE_BADGE = 30;
@@ -25,11 +24,7 @@ export function ScreenTitle({ title, subtitle, badge, actions }: ScreenTitleProp
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text
-          role="heading"
-          variant={isLongTitle ? 'heading' : 'title'}
-          maxFontSize={calculateMaxHeadingSize(title, contentWidth)}
-        >
+        <Text role="heading" variant={isLongTitle ? 'heading' : 'title'} fitWidth={contentWidth}>
           {title}
         </Text>
         {subtitle !== undefined && (

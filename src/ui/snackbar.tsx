@@ -8,15 +8,13 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS, SPACING } from './tokens';
 import { Touchable } from './touchable';
+import { MAX_FIXED_BAR_FONT_SIZE } from './typography';
 import { useAnnouncement } from './use-announcement';
 
 const VARIANTS = {
   info: { background: 'inverseSurface', text: 'onInverseSurface', action: 'inversePrimary' },
   error: { background: 'danger', text: 'onDanger', action: 'onDanger' },
 } as const;
-
-// The snackbar does not scroll, so it must leave room for the content at any text size.
-const MAX_FONT_SIZE = 22;
 
 type SnackbarProps = {
   variant?: keyof typeof VARIANTS;
@@ -37,18 +35,23 @@ export function Snackbar({ variant = 'info', message, detail, action, onDismiss 
   return (
     <View role="alert" style={[styles.bar, { backgroundColor: colors[colorNames.background] }]}>
       <View style={styles.message}>
-        <Text color={colorNames.text} maxFontSize={MAX_FONT_SIZE}>
+        <Text color={colorNames.text} maxFontSize={MAX_FIXED_BAR_FONT_SIZE}>
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color={colorNames.text} maxFontSize={MAX_FONT_SIZE} numberOfLines={1}>
+          <Text
+            variant="caption"
+            color={colorNames.text}
+            maxFontSize={MAX_FIXED_BAR_FONT_SIZE}
+            numberOfLines={1}
+          >
             {detail}
           </Text>
         )}
       </View>
       <View style={styles.actions}>
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="bodyStrong" color={colorNames.action} maxFontSize={MAX_FONT_SIZE}>
+          <Text variant="bodyStrong" color={colorNames.action} maxFontSize={MAX_FIXED_BAR_FONT_SIZE}>
             {action.label}
           </Text>
         </Touchable>

@@ -4,8 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { insertNoBreakSpaces } from '@/i18n/no-break-spaces';
 
 import type { ColorName } from './colors';
+import { calculateFittingFontSize } from './text-fit';
 import { useTheme } from './theme';
 import { getFontStyle, type TextVariant } from './typography';
+
+/** A card's padding, and a row's caret. */
+const CARD_INSET = 40;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -13,6 +17,8 @@ type TextProps = NativeTextProps & {
   align?: 'center' | 'right';
   /** For text in a box that cannot grow, such as a tab label. */
   maxFontSize?: number;
+  /** Shrinks the text until its longest word fits. The narrow layout defaults to the width inside a card. */
+  fitWidth?: number;
   ref?: Ref<NativeText>;
 };
 
@@ -20,25 +26,30 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
-  maxFontSize,
+  maxFontSize = Infinity,
+  fitWidth,
   style,
   children,
   ...textProps
 }: TextProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, contentWidth, isNarrow } = useTheme();
+  const isPlainText = typeof children === 'string';
+  const width = fitWidth ?? (isNarrow ? contentWidth - CARD_INSET : null);
+  const fittingSize =
+    isPlainText && width !== null ? calculateFittingFontSize(children, variant, width) : Infinity;
 
   return (
     <NativeText
       // textScale already includes the system font scale.
       allowFontScaling={false}
       style={[
-        getFontStyle(variant, textScale, maxFontSize),
+        getFontStyle(variant, textScale, Math.min(maxFontSize, fittingSize)),
         { color: colors[color], textAlign: align },
         style,
       ]}
       {...textProps}
     >
-      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+      {isPlainText ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
 }

@@ -5,7 +5,8 @@ export const FONT_FAMILY = {
   heading: 'Fraunces_600SemiBold',
 } as const;
 
-export type FontStyle = { fontFamily: string; fontSize: number; lineHeight: number };
+type FontFamily = (typeof FONT_FAMILY)[keyof typeof FONT_FAMILY];
+type FontStyle = { fontFamily: FontFamily; fontSize: number; lineHeight: number };
 
 const TEXT_VARIANTS = {
   display: { fontFamily: FONT_FAMILY.heading, fontSize: 40, lineHeight: 48 },
@@ -24,10 +25,11 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Caps the text of bars that do not scroll, so that they leave room for the content at any text size. */
+export const MAX_FIXED_BAR_FONT_SIZE = 22;
+
 const MAX_COMBINED_SCALE = 2;
 const MAX_PROPORTIONAL_FONT_SIZE = 18;
-/** An upper estimate of the heading font's mean character width, in em. */
-const HEADING_CHARACTER_WIDTH = 0.6;
 
 export function calculateEffectiveScale(systemScale: number, appScale: number): number {
   return Math.max(systemScale, Math.min(systemScale * appScale, MAX_COMBINED_SCALE));
@@ -40,10 +42,4 @@ export function getFontStyle(variant: TextVariant, scale: number, maxFontSize = 
   const fontSize = Math.min(base.fontSize + addedSize, maxFontSize);
   const lineHeight = Math.round((fontSize * base.lineHeight) / base.fontSize);
   return { fontFamily: base.fontFamily, fontSize, lineHeight };
-}
-
-/** Returns the largest heading font size at which the longest word of `text` fits into `width`. */
-export function calculateMaxHeadingSize(text: string, width: number): number {
-  const longestWordLength = Math.max(...text.split(/[ -]/).map((word) => word.length));
-  return Math.floor(width / (longestWordLength * HEADING_CHARACTER_WIDTH));
 }

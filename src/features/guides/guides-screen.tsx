@@ -2,22 +2,19 @@ import { BriefcaseIcon } from 'phosphor-react-native/src/icons/Briefcase';
 import { BuildingApartmentIcon } from 'phosphor-react-native/src/icons/BuildingApartment';
 import { CalculatorIcon } from 'phosphor-react-native/src/icons/Calculator';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArticleRow } from '@/components/article-row';
+import { HelplinesLink } from '@/components/helplines-link';
 import { ARTICLE_TOPICS, type ArticleTopic, type CalculatorId } from '@/domain/article';
 import { useCountryContent } from '@/hooks/use-country-content';
 import { useSettings } from '@/hooks/use-user-data';
 import { getCalculatorRoute, ROUTES } from '@/navigation/routes';
-import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
 import type { Tone } from '@/ui/colors';
 import { Columns } from '@/ui/columns';
 import type { IconGlyph } from '@/ui/icon';
-import { IconBadge } from '@/ui/icon-badge';
-import { LinkRow } from '@/ui/link-row';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen/screen';
 import { ScreenTitle } from '@/ui/screen-title';
@@ -33,7 +30,6 @@ const CALCULATOR_APPEARANCE: Record<CalculatorId, { icon: IconGlyph; tone: Tone 
 
 export function GuidesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
 
   return (
     <Screen>
@@ -53,12 +49,7 @@ export function GuidesScreen(): ReactNode {
         <CalculatorTile calculatorId="home-cost" />
       </Columns>
       <Card>
-        <LinkRow
-          leading={<IconBadge icon={LifebuoyIcon} tone="carer" />}
-          title={t('helplines.title')}
-          subtitle={t('guides.helplinesHint')}
-          onPress={() => openRoute(ROUTES.helplines)}
-        />
+        <HelplinesLink />
       </Card>
       {ARTICLE_TOPICS.map((topic) => (
         <TopicSection key={topic} topic={topic} />

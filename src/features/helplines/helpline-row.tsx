@@ -10,7 +10,6 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useTheme } from '@/ui/theme';
 import { RADIUS, SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { calculateMaxHeadingSize } from '@/ui/typography';
 
 import { formatAvailability, formatCallLabel } from './format-helpline';
 
@@ -29,7 +28,7 @@ export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
       <View style={[styles.header, !isNarrow && styles.horizontalHeader]}>
         <View style={!isNarrow && styles.headerTexts}>
           <Text variant="bodyStrong">{helpline.name}</Text>
-          <Text variant="title" color="primary" maxFontSize={calculateMaxHeadingSize(phoneText, phoneWidth)}>
+          <Text variant="title" color="primary" fitWidth={phoneWidth}>
             {phoneText}
           </Text>
         </View>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { listDueFollowUps } from '@/domain/follow-up';
-import { getSavedDistrictId } from '@/domain/saved-item';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useUserData } from '@/hooks/use-user-data';
 import { formatDate } from '@/i18n/format-date';
@@ -17,28 +16,37 @@ import { Section } from '@/ui/section';
 
 export function DueFollowUps(): ReactNode {
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
   const now = useCurrentTime();
-  const dueItems = useUserData(useShallow((state) => listDueFollowUps(state.savedItems.values(), now)));
-  if (dueItems.length === 0) return null;
+  const providerIds = useUserData(
+    useShallow((state) => listDueFollowUps(state.savedItems.values(), now).map((item) => item.providerId)),
+  );
+  if (providerIds.length === 0) return null;
 
   return (
     <Section title={t('home.followUps.title')}>
       <ExpandableRowGroup
-        rows={dueItems.map((item) => (
-          <LinkRow
-            key={item.providerId}
-            leading={<IconBadge icon={CalendarCheckIcon} tone="warning" />}
-            title={item.provider.name}
-            subtitle={t('home.followUps.date', { date: formatDate(item.followUpDate) })}
-            onPress={() =>
-              openRoute(
-                getTrackingRoute({ providerId: item.providerId, districtId: getSavedDistrictId(item) }),
-              )
-            }
-          />
+        rows={providerIds.map((providerId) => (
+          <FollowUpRow key={providerId} providerId={providerId} />
         ))}
       />
     </Section>
+  );
+}
+
+/** Shows the saved copy's name, so that Home loads no district. */
+function FollowUpRow({ providerId }: { providerId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { openRoute } = useScreenNavigation();
+  const provider = useUserData((state) => state.savedItems.get(providerId)?.provider);
+  const followUpDate = useUserData((state) => state.savedItems.get(providerId)?.followUpDate);
+  if (!provider || !followUpDate) return null;
+
+  return (
+    <LinkRow
+      leading={<IconBadge icon={CalendarCheckIcon} tone="warning" />}
+      title={provider.name}
+      subtitle={t('home.followUps.date', { date: formatDate(followUpDate) })}
+      onPress={() => openRoute(getTrackingRoute(provider))}
+    />
   );
 }

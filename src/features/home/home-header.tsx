@@ -12,7 +12,6 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useTheme } from '@/ui/theme';
 import { RADIUS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { calculateMaxHeadingSize } from '@/ui/typography';
 
 import { HeaderIllustration, HOUSE_AREA_WIDTH } from './header-illustration';
 
@@ -38,7 +37,7 @@ export function HomeHeader({ district }: { district: District }): ReactNode {
               role="heading"
               variant={district.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
               color="onHeader"
-              maxFontSize={calculateMaxHeadingSize(district.name, districtWidth)}
+              fitWidth={districtWidth}
               style={styles.flexibleText}
             >
               {district.name}

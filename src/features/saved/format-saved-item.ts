@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { CallLogEntry } from '@/domain/call-log';
-import { toIsoDate } from '@/domain/date';
+import { isFollowUpDue } from '@/domain/follow-up';
 import { isResidentialHelpType, type HelpType } from '@/domain/help-type';
 import type { Application } from '@/domain/saved-item';
 import { formatDate } from '@/i18n/format-date';
@@ -14,10 +14,6 @@ export function formatGroupTitle(t: TFunction, helpType: HelpType): string {
 
 export function formatApplication(t: TFunction, { status, date }: Application): string {
   return t(`saved.status.dated.${status}`, { date: formatDate(date) });
-}
-
-export function isFollowUpDue(followUpDate: string | null, now: Date): boolean {
-  return followUpDate !== null && followUpDate <= toIsoDate(now);
 }
 
 export function formatFollowUp(t: TFunction, followUpDate: string, now: Date): string {

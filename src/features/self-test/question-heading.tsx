@@ -5,7 +5,6 @@ import { HELP_TYPES, type HelpType } from '@/domain/help-type';
 import type { QuizQuestion } from '@/domain/quiz-question';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { calculateMaxHeadingSize } from '@/ui/typography';
 
 /** A question is a whole sentence, so it is slightly smaller than a screen title. */
 const BASE_FONT_SIZE = 26;
@@ -14,12 +13,16 @@ type Weights = QuizQuestion['weights'];
 
 export function QuestionHeading({ text, weights }: { text: string; weights: Weights }): ReactNode {
   const { contentWidth, isNarrow, textScale } = useTheme();
-  const maxFontSize = Math.min(BASE_FONT_SIZE * textScale, calculateMaxHeadingSize(text, contentWidth));
 
   return (
     <>
       {!isNarrow && <HelpTypeBadge helpType={getTopWeightedHelpType(weights)} size="large" />}
-      <Text role="heading" variant={isNarrow ? 'heading' : 'title'} maxFontSize={maxFontSize}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'heading' : 'title'}
+        maxFontSize={BASE_FONT_SIZE * textScale}
+        fitWidth={contentWidth}
+      >
         {text}
       </Text>
     </>

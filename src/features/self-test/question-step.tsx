@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { QuizQuestion } from '@/domain/quiz-question';
 import { QUIZ_ANSWERS, type QuizAnswer } from '@/domain/self-test';
 import { useSettings } from '@/hooks/use-user-data';
+import { useHardwareBack } from '@/navigation/use-hardware-back';
 import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { RadioGroup } from '@/ui/radio-group';
@@ -13,13 +14,10 @@ import { ScreenFrame } from '@/ui/screen/screen-frame';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
+import { MAX_FIXED_BAR_FONT_SIZE } from '@/ui/typography';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { QuestionHeading } from './question-heading';
-import { useHardwareBack } from './use-hardware-back';
-
-// The top bar cannot wrap its text.
-const MAX_PROGRESS_FONT_SIZE = 22;
 
 type QuestionStepProps = {
   question: QuizQuestion;
@@ -53,7 +51,7 @@ export function QuestionStep({
       aria-hidden
       variant="secondaryStrong"
       color="textMuted"
-      maxFontSize={MAX_PROGRESS_FONT_SIZE}
+      maxFontSize={MAX_FIXED_BAR_FONT_SIZE}
       style={styles.progressLabel}
     >
       {progressText}

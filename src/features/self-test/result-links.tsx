@@ -1,33 +1,24 @@
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ArticleRow } from '@/components/article-row';
+import { HelplinesLink } from '@/components/helplines-link';
 import { REST_ARTICLE_ID } from '@/domain/self-test';
 import { useCountryContent } from '@/hooks/use-country-content';
-import { ROUTES } from '@/navigation/routes';
-import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { IconBadge } from '@/ui/icon-badge';
-import { LinkRow } from '@/ui/link-row';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
 
 export function RestLinks(): ReactNode {
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
   const article = useCountryContent().articles.find(({ id }) => id === REST_ARTICLE_ID);
 
   return (
     <Section title={t('selfTest.result.restTitle')}>
       <RowGroup>
         {article && <ArticleRow article={article} leading={<IconBadge icon={HeartIcon} tone="carer" />} />}
-        <LinkRow
-          leading={<IconBadge icon={LifebuoyIcon} tone="carer" />}
-          title={t('helplines.title')}
-          subtitle={t('directory.otherOptions.helplinesHint')}
-          onPress={() => openRoute(ROUTES.helplines)}
-        />
+        <HelplinesLink />
       </RowGroup>
     </Section>
   );

@@ -5,20 +5,18 @@ import { HelpTypeRow } from '@/components/help-type-row';
 import type { SelfTestResult } from '@/domain/self-test';
 import { useSettings, useUserData, useUserDataActions } from '@/hooks/use-user-data';
 import { formatDate } from '@/i18n/format-date';
+import { useHardwareBack } from '@/navigation/use-hardware-back';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Screen } from '@/ui/screen/screen';
 import { ScreenTitle } from '@/ui/screen-title';
 import { Text } from '@/ui/text';
+import { MAX_FIXED_BAR_FONT_SIZE } from '@/ui/typography';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { ResultExitGuard } from './exit-guards';
 import { RelatedArticles, RestLinks } from './result-links';
-import { useHardwareBack } from './use-hardware-back';
-
-// The footer does not scroll, so it must leave room for the result at any text size.
-const MAX_FOOTER_FONT_SIZE = 22;
 
 export function ResultStep({ result, onBack }: { result: SelfTestResult; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -85,7 +83,7 @@ function KeptFooter(): ReactNode {
   return (
     <>
       {confirmation !== null && (
-        <Text variant="secondaryStrong" color="primary" align="center" maxFontSize={MAX_FOOTER_FONT_SIZE}>
+        <Text variant="secondaryStrong" color="primary" align="center" maxFontSize={MAX_FIXED_BAR_FONT_SIZE}>
           {confirmation}
         </Text>
       )}

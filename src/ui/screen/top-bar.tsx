@@ -10,6 +10,7 @@ import { IconButton } from '../icon-button';
 import { Text } from '../text';
 import { createThemedStyles } from '../theme';
 import { SIZE, SPACING } from '../tokens';
+import { MAX_FIXED_BAR_FONT_SIZE } from '../typography';
 
 export type TopBarOptions = {
   /** Shown once the screen's own title has scrolled away. */
@@ -39,7 +40,7 @@ export function TopBar({
         />
         <View aria-hidden style={styles.title}>
           {isScrolled && (
-            <Text variant="bodyStrong" numberOfLines={1} maxFontSize={22}>
+            <Text variant="bodyStrong" numberOfLines={1} maxFontSize={MAX_FIXED_BAR_FONT_SIZE}>
               {title}
             </Text>
           )}

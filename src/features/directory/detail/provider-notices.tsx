@@ -3,9 +3,9 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ResolvedProvider } from '@/dataset/saved-providers';
 import { isStale, toIsoDate } from '@/domain/date';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import type { ResolvedProvider } from '@/hooks/use-route-provider';
 import { formatDate } from '@/i18n/format-date';
 import { Notice } from '@/ui/notice';
 

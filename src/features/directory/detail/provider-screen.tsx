@@ -15,7 +15,7 @@ import { Section } from '@/ui/section';
 import { Tag, TagList } from '@/ui/tag';
 import { Text } from '@/ui/text';
 
-import { CallQuestionsLink } from './call-questions-screen';
+import { CallQuestionsLink } from './call-questions-link';
 import { ContactDetails } from './contact-details';
 import { OtherSites } from './other-sites';
 import { ProviderNotices } from './provider-notices';

@@ -1,19 +1,17 @@
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
-import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { SignpostIcon } from 'phosphor-react-native/src/icons/Signpost';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HELP_TYPE_APPEARANCE } from '@/components/help-type-badge';
 import { HelpTypeRow } from '@/components/help-type-row';
+import { HelplinesLink } from '@/components/helplines-link';
 import { getRegistryUrl, isCoverageComplete } from '@/dataset/coverage';
 import type { CountryCode } from '@/domain/country';
 import type { HelpType } from '@/domain/help-type';
 import { useDistrict } from '@/hooks/use-district';
 import { useExternalActions } from '@/hooks/use-external-actions';
-import { ROUTES } from '@/navigation/routes';
-import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { EmptyState } from '@/ui/empty-state';
 import { IconBadge } from '@/ui/icon-badge';
 import { LinkRow } from '@/ui/link-row';
@@ -72,7 +70,6 @@ function OtherOptions({
   countryCode: CountryCode;
 }): ReactNode {
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
   const { openWeb } = useExternalActions();
   const district = useDistrict();
   const registryUrl = getRegistryUrl(countryCode, helpType);
@@ -100,12 +97,7 @@ function OtherOptions({
             onPress={() => openWeb(registryUrl)}
           />
         )}
-        <LinkRow
-          leading={<IconBadge icon={LifebuoyIcon} tone="carer" />}
-          title={t('helplines.title')}
-          subtitle={t('directory.otherOptions.helplinesHint')}
-          onPress={() => openRoute(ROUTES.helplines)}
-        />
+        <HelplinesLink />
       </RowGroup>
     </Section>
   );

@@ -15,7 +15,7 @@ async function startReading(options: Parameters<typeof renderApp>[0] = {}) {
     () => new Promise((resolve) => (resolveUtterance = resolve)),
   );
   const stopSpeech = jest.fn(async () => {});
-  const { user } = await renderApp({
+  const { user, device } = await renderApp({
     initialUrl,
     device: createFakeDevice({ speakText, stopSpeech }),
     ...options,
@@ -23,6 +23,7 @@ async function startReading(options: Parameters<typeof renderApp>[0] = {}) {
   await user.press(screen.getByRole('button', { name: 'Přečíst nahlas' }));
   return {
     user,
+    device,
     speakText,
     stopSpeech,
     finishUtterance: () => act(async () => resolveUtterance('finished')),
@@ -81,6 +82,20 @@ test('does not continue when a block finishes just after the stop', async () => 
   await finishUtterance();
 
   expect(speakText).toHaveBeenCalledTimes(1);
+});
+
+test('prevents the screen lock while speaking', async () => {
+  const { device } = await startReading();
+
+  expect(device.isScreenLockPrevented).toBe(true);
+});
+
+test('allows the screen lock again after a stop', async () => {
+  const { user, device } = await startReading();
+
+  await user.press(screen.getByRole('button', { name: /^Zastavit čtení/ }));
+
+  expect(device.isScreenLockPrevented).toBe(false);
 });
 
 test('resumes at the interrupted block', async () => {

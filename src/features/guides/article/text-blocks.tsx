@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TextSpan } from '@/domain/article';
 import { COUNTRY_LOCALES } from '@/domain/country';
 import { useSettings } from '@/hooks/use-user-data';
-import { insertNoBreakSpaces } from '@/i18n/no-break-spaces';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { calculateFittingFontSize } from '@/ui/text-fit';
 import { useTheme } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 
@@ -21,16 +21,15 @@ const CALLOUT_APPEARANCE = {
   warning: { icon: WarningIcon, color: 'warning' },
 } as const;
 
-/** An upper estimate of the text font's mean character width in a long word, in em. */
-const CHARACTER_WIDTH = 0.54;
-
 /** At the largest text sizes, it shrinks rather than break a word, inside a list or a callout too. */
 export function Paragraph({ spans }: { spans: TextSpan[] }): ReactNode {
   const { countryCode } = useSettings();
   const { contentWidth } = useTheme();
-  const words = insertNoBreakSpaces(joinSpans(spans)).split(/[ -]/);
-  const longestWordLength = Math.max(...words.map((word) => word.length));
-  const maxFontSize = Math.floor((contentWidth - 2 * SPACING.lg) / (longestWordLength * CHARACTER_WIDTH));
+  const maxFontSize = calculateFittingFontSize(
+    joinSpans(spans),
+    'articleStrong',
+    contentWidth - 2 * SPACING.lg,
+  );
 
   return (
     <Text variant="article" maxFontSize={maxFontSize} accessibilityLanguage={COUNTRY_LOCALES[countryCode]}>

@@ -54,6 +54,9 @@ export function useReadAloud(utterances: string[], locale: string): ReadAloud {
     resetReading();
   }
 
+  // The automatic screen lock would send the app to the background in the middle of an article.
+  useEffect(() => (status === 'speaking' ? device.preventScreenLock() : undefined), [device, status]);
+
   useFocusEffect(useCallback(() => pauseReading, [pauseReading]));
 
   useEffect(() => {

@@ -71,7 +71,7 @@ export const SavedCard = memo(function SavedCard({ item }: { item: ResolvedItem 
             </Text>
           </Touchable>
         )}
-        <TrackingTags item={item} onPress={() => openUnlessSwiped(getTrackingRoute(params))} />
+        <TrackingTags item={item} onPress={() => openUnlessSwiped(getTrackingRoute(provider))} />
       </Card>
     </RemovableRow>
   );

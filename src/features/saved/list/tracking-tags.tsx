@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isFollowUpDue } from '@/domain/follow-up';
 import type { ApplicationStatus, SavedItem } from '@/domain/saved-item';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { Tone } from '@/ui/colors';
@@ -12,7 +13,7 @@ import { createThemedStyles } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { formatApplication, formatFollowUp, isFollowUpDue } from '../format-saved-item';
+import { formatApplication, formatFollowUp } from '../format-saved-item';
 
 const STATUS_TONES: Record<ApplicationStatus, Tone> = {
   to_call: 'carer',

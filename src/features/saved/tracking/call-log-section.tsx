@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { isFollowUpDue } from '@/domain/follow-up';
 import type { Provider } from '@/domain/provider';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSavedItem } from '@/hooks/use-user-data';
@@ -10,7 +11,6 @@ import { Button } from '@/ui/button';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
 
-import { isFollowUpDue } from '../format-saved-item';
 import { CallLogRow } from './call-log-row';
 import { NextFollowUpDialog } from './next-follow-up-dialog';
 import { useCallDraft } from './use-call-draft';

@@ -2,6 +2,7 @@ import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isFollowUpDue } from '@/domain/follow-up';
 import type { Provider } from '@/domain/provider';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useUserData, useUserDataActions } from '@/hooks/use-user-data';
@@ -9,7 +10,7 @@ import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
-import { formatFollowUp, isFollowUpDue } from '../format-saved-item';
+import { formatFollowUp } from '../format-saved-item';
 import { IntervalButtons } from './interval-buttons';
 
 export function FollowUpSection({ provider }: { provider: Provider }): ReactNode {

@@ -20,7 +20,6 @@ export function TrackingLink({ provider }: { provider: Provider }): ReactNode {
   const { openRoute } = useScreenNavigation();
   const now = useCurrentTime();
   const summary = useUserData((state) => formatTrackingSummary(t, state.savedItems.get(provider.id), now));
-  const route = getTrackingRoute({ providerId: provider.id, districtId: provider.sites[0]?.districtId });
 
   return (
     <Card>
@@ -28,7 +27,7 @@ export function TrackingLink({ provider }: { provider: Provider }): ReactNode {
         leading={<IconBadge icon={ClipboardTextIcon} tone="primary" />}
         title={t('saved.tracking.title')}
         subtitle={summary || t('saved.tracking.hint')}
-        onPress={() => openRoute(route)}
+        onPress={() => openRoute(getTrackingRoute(provider))}
       />
     </Card>
   );

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { NumberedList } from '@/ui/numbered-list';
 import { Screen } from '@/ui/screen/screen';
 import { ScreenTitle } from '@/ui/screen-title';
 import { Section } from '@/ui/section';
 
 import { ExportSection } from './export-section';
-import { StepList } from './step-list';
 
 type BackupInstructionsProps = { isFirstRun: boolean; isPicking: boolean; onPickFile: () => void };
 
@@ -40,14 +40,14 @@ export function BackupInstructions({
       <ScreenTitle title={title} subtitle={t('settings.backup.subtitle')} />
       {isFirstRun ? (
         <>
-          <StepList steps={t('settings.backup.firstRunSteps', { returnObjects: true })} />
+          <NumberedList items={t('settings.backup.firstRunSteps', { returnObjects: true })} />
           {importHint}
         </>
       ) : (
         <>
           <ExportSection />
           <Section title={t('settings.backup.newPhone')}>
-            <StepList steps={importSteps} />
+            <NumberedList items={importSteps} />
             {importHint}
             {pickButton}
           </Section>

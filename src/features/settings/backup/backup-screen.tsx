@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { useDistrict } from '@/hooks/use-district';
+import { useHardwareBack } from '@/navigation/use-hardware-back';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 
 import { BackupInstructions } from './backup-instructions';
@@ -19,15 +18,7 @@ export function BackupScreen(): ReactNode {
   const { goBack } = useScreenNavigation();
 
   // An imported district removes the first-run screen from the stack, and Android's default would exit the app.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [goBack]),
-  );
+  useHardwareBack(goBack);
 
   switch (state.status) {
     case 'idle':

@@ -8,10 +8,9 @@ import { useUserData } from '@/hooks/use-user-data';
 import { shareBackup } from '@/storage/backup-file';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { NumberedList } from '@/ui/numbered-list';
 import { Section } from '@/ui/section';
 import { useAnnouncement } from '@/ui/use-announcement';
-
-import { StepList } from './step-list';
 
 type ExportResult = 'shared' | 'failed';
 
@@ -28,7 +27,7 @@ export function ExportSection(): ReactNode {
 
   return (
     <Section title={t('settings.backup.oldPhone')}>
-      <StepList steps={t('settings.backup.exportSteps', { returnObjects: true })} />
+      <NumberedList items={t('settings.backup.exportSteps', { returnObjects: true })} />
       <Notice tone="warning" icon={LockSimpleOpenIcon} message={t('settings.backup.notesWarning')} />
       {/* Above the button, because the space below it may be outside the viewport. */}
       {(status === 'shared' || status === 'failed') && <ExportResultNotice result={status} />}

@@ -45,7 +45,6 @@ export const directory = {
     title: 'Kde hledat dál',
     registry: 'Oficiální registr',
     registryHint: 'Otevře se na internetu',
-    helplinesHint: 'Vyslechnou a poradí po telefonu',
   },
   homes: {
     title: 'Domovy',

@@ -1,7 +1,6 @@
 export const guides = {
   title: 'Průvodce',
   selfTestHint: 'Krátký test',
-  helplinesHint: 'Kam zavolat ve dne i v noci',
   topics: {
     benefits: 'Dávky a práva',
     first_steps: 'První kroky',

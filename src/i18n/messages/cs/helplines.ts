@@ -1,5 +1,6 @@
 export const helplines = {
   title: 'Linky pomoci',
+  linkHint: 'Kam zavolat ve dne i v noci',
   screenTitle: 'Pomoc hned teď',
   country: 'Země',
   emergency: 'Když jde o život',

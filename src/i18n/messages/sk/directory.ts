@@ -48,7 +48,6 @@ export const directory: Translation<typeof cs.directory> = {
     title: 'Kde hľadať ďalej',
     registry: 'Oficiálny register',
     registryHint: 'Otvorí sa na internete',
-    helplinesHint: 'Vypočujú a poradia cez telefón',
   },
   homes: {
     title: 'Zariadenia',

@@ -4,7 +4,6 @@ import type * as cs from '../cs';
 export const guides: Translation<typeof cs.guides> = {
   title: 'Sprievodca',
   selfTestHint: 'Krátky test',
-  helplinesHint: 'Kam zavolať vo dne aj v noci',
   topics: {
     benefits: 'Dávky a práva',
     first_steps: 'Prvé kroky',

@@ -3,6 +3,7 @@ import type * as cs from '../cs';
 
 export const helplines: Translation<typeof cs.helplines> = {
   title: 'Linky pomoci',
+  linkHint: 'Kam zavolať vo dne aj v noci',
   screenTitle: 'Pomoc hneď teraz',
   country: 'Krajina',
   emergency: 'Keď ide o život',

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createBackupFile } from '@test/create-picked-file';
 import { createFakeDevice } from '@test/fake-device';
 import { createFakeStorage } from '@test/fake-storage';
-import { describeOnAndroid, pressHardwareBack } from '@test/hardware-back';
+import { pressHardwareBack } from '@test/hardware-back';
 import { PRESOV_SETTINGS, renderApp } from '@test/render-app';
 
-describeOnAndroid('hardware back', () => {
+describe('hardware back', () => {
   test('opens Home after an import has completed onboarding', async () => {
     const pickedFile = createBackupFile({ settings: { ...PRESOV_SETTINGS, onboarded: true } });
     const { user } = await renderApp({

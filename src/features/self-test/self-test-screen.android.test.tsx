@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { answerQuestions } from '@test/answer-questions';
-import { describeOnAndroid, pressHardwareBack } from '@test/hardware-back';
+import { pressHardwareBack } from '@test/hardware-back';
 import { renderApp } from '@test/render-app';
 
-describeOnAndroid('hardware back', () => {
+describe('hardware back', () => {
   async function answerYes(questionCount: number) {
     const { user } = await renderApp();
     await user.press(screen.getByRole('button', { name: /^Jsem pečující\?/ }));

@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/ui/card';
-import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
+import { Card } from './card';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { SPACING } from './tokens';
 
-export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
+export function NumberedList({ items }: { items: readonly string[] }): ReactNode {
   const { isNarrow } = useTheme();
 
   return (
     <Card hasPadding style={styles.list}>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={!isNarrow && styles.row}>
+      {items.map((item, index) => (
+        <View key={item} accessible style={!isNarrow && styles.row}>
           <Text variant="bodyStrong" color="primary" style={styles.number}>{`${index + 1}.`}</Text>
-          <Text style={styles.text}>{step}</Text>
+          <Text style={styles.text}>{item}</Text>
         </View>
       ))}
     </Card>
