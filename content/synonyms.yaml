@@ -6,12 +6,12 @@ stopWords:
   cs: >-
     a, i, k, o, s, u, v, z, do, na, od, po, pro, při, se, si, ve, za, ze, je, jsem, jsou, to, už, co, jak,
     kde, kdo, kdy, kam, když, nebo, mi, mě, mu, má, mám, můj, moje, chci, hledám, sháním, sehnat, najít,
-    získat, vyřídit, dělat, potřebuji, potřebuju, potřebuje, prosím, pomoc, pomoci, okres, okolí, blízko,
-    máma, mámu, maminka, maminku, matka, matku, táta, tátu, tatínek, tatínka, otec, otce, babička, babičku,
-    děda, dědu, manžel, manžela, manželka, manželku
+    získat, vyřídit, zažádat, požádat, dělat, potřebuji, potřebuju, potřebuje, prosím, pomoc, pomoci, okres,
+    okolí, blízko, máma, mámu, maminka, maminku, matka, matku, táta, tátu, tatínek, tatínka, otec, otce,
+    babička, babičku, děda, dědu, manžel, manžela, manželka, manželku
   sk: >-
     aj, pre, pri, sa, so, vo, zo, som, sú, čo, ako, kto, kedy, keď, alebo, môj, moja, chcem, hľadám, nájsť,
-    vybaviť, robiť, potrebujem, mama, mamu, otca, babka, babku, dedko, dedka
+    vybaviť, požiadať, robiť, potrebujem, mama, mamu, otca, babka, babku, dedko, dedka
 
 groups:
   # Emergencies and crises
@@ -30,9 +30,9 @@ groups:
       - article/hospital-discharge
       - article/preparing-the-home
     cs: >-
-      mrtvice, mozková příhoda, úraz, zlomenina, pád, upadl, upadla, spadl, spadla
+      mrtvice, mozková příhoda, úraz, zlomenina, pád, upadl, upadla, spadl, spadla, nemůže vstát
     sk: >-
-      mŕtvica, porážka, mozgová príhoda, úraz, zlomenina, pád, spadol, spadla
+      mŕtvica, porážka, mozgová príhoda, úraz, zlomenina, pád, spadol, spadla, nemôže vstať
 
   - targets:
       - helpline/emergency
@@ -75,10 +75,10 @@ groups:
     cs: >-
       nemůžu, nemůžu dál, nemohu, nemohu dál, nezvládám, nevydržím, nemám sílu, krize, krizová linka, linka
       důvěry, vyhoření, vyčerpání, vyčerpaná, únava, unavená, deprese, úzkost, stres, zoufalství, zoufalá,
-      psycholog
+      smutno, smutek, psycholog
     sk: >-
       nevládzem, nemôžem, nemôžem ďalej, nezvládam, nevydržím, nemám silu, kríza, krízová linka, linka
-      dôvery, vyhorenie, vyčerpanie, únava, depresia, úzkosť, stres, zúfalstvo, zúfalá, psychológ
+      dôvery, vyhorenie, vyčerpanie, únava, depresia, úzkosť, stres, zúfalstvo, zúfalá, smútok, psychológ
 
   - targets:
       - helpline/emergency
@@ -92,6 +92,18 @@ groups:
       pomoc, potřebuji pomoc, potřebuju pomoc, pomozte mi
     sk: >-
       pomoc, potrebujem pomoc, pomôžte mi
+
+  - targets:
+      - helpline/psychological-first-aid
+      - helpline/nezabudka
+      - helpline/crisis-line
+      - helpline/senior-phone
+      - helpline/senior-line
+      - helpline/emergency
+    cs: >-
+      linka, linka pomoci, kam zavolat, telefon
+    sk: >-
+      linka, linka pomoci, kam zavolať, telefón
 
   # Help types
   - targets:
@@ -124,11 +136,12 @@ groups:
       - help_type/home_care
       - article/home-care-costs
     cs: >-
-      pečovatelská služba, pečovatelská, pečovatelka, pečovatel, hygiena, koupání, mytí, oblékání, jídlo,
-      obědy, dovoz obědů, rozvoz obědů, dovoz jídla, rozvoz jídla, nákup, úklid, praní prádla
+      pečovatelská služba, pečovatelská, pečovatelka, pečovatelka domů, pečovatel, hygiena, koupání, mytí,
+      oblékání, jídlo, obědy, dovoz obědů, rozvoz obědů, dovoz jídla, rozvoz jídla, nákup, úklid, praní
+      prádla
     sk: >-
-      opatrovateľská služba, opatrovateľská, opatrovateľka, hygiena, kúpanie, umývanie, obliekanie, jedlo,
-      obedy, donáška obedov, rozvoz stravy, nákup, upratovanie, pranie bielizne
+      opatrovateľská služba, opatrovateľská, opatrovateľka, opatrovateľka domov, hygiena, kúpanie, umývanie,
+      obliekanie, jedlo, obedy, donáška obedov, rozvoz stravy, nákup, upratovanie, pranie bielizne
 
   - targets:
       - help_type/home_care
@@ -178,10 +191,10 @@ groups:
       - group/palliative
     cs: >-
       hospic, domácí hospic, mobilní hospic, hospicová péče, paliativní péče, umírání, umírá, umírající,
-      umřít doma, dožít doma, konec života, závěr života, rakovina, onkologie, nevyléčitelná nemoc
+      umřít doma, dožít doma, konec života, závěr života, nevyléčitelná nemoc
     sk: >-
       hospic, mobilný hospic, paliatívna starostlivosť, umieranie, umiera, zomieranie, zomiera, zomrieť
-      doma, koniec života, záver života, rakovina, onkológia, nevyliečiteľná choroba
+      doma, koniec života, záver života, nevyliečiteľná choroba
 
   - targets:
       - help_type/aid_rental
@@ -190,22 +203,24 @@ groups:
     cs: >-
       půjčovna pomůcek, půjčovna, půjčit, půjčení, zapůjčení, pomůcky, kompenzační pomůcky, zdravotní
       pomůcky, postel, polohovací postel, lůžko, polohovací lůžko, vozík, invalidní vozík, vozíček,
-      chodítko, berle, matrace, antidekubitní matrace, zvedák, toaletní křeslo, nemůže chodit
+      chodítko, berle, matrace, antidekubitní matrace, zvedák, kyslíkový koncentrátor, toaletní křeslo,
+      nemůže chodit
     sk: >-
       požičovňa pomôcok, požičovňa, požičať, požičanie, pomôcky, kompenzačné pomôcky, zdravotnícke pomôcky,
       posteľ, polohovacia posteľ, polohovateľná posteľ, lôžko, vozík, invalidný vozík, chodúľka, barly,
-      matrac, zdvihák, toaletné kreslo, nemôže chodiť
+      matrac, zdvihák, kyslíkový koncentrátor, toaletné kreslo, nemôže chodiť
 
   - targets:
       - help_type/home_health
       - article/hospital-discharge
     cs: >-
-      domácí zdravotní péče, zdravotní sestra, sestra, sestřička, ošetřovatelka, ošetřovatelská péče,
-      převazy, injekce, inzulin, odběr krve, infuze, proleženiny, dekubity, cévka, katetr, stomie,
-      rehabilitace
+      domácí zdravotní péče, zdravotní sestra, sestra, sestřička, sestra domů, sestřička domů,
+      ošetřovatelka, ošetřovatelská péče, převazy, injekce, inzulin, odběr krve, infuze, proleženiny,
+      dekubity, cévka, katetr, stomie, rehabilitace
     sk: >-
-      domáca ošetrovateľská starostlivosť, ADOS, zdravotná sestra, sestra, sestrička, ošetrovateľka,
-      preväzy, injekcie, inzulín, odber krvi, infúzia, preležaniny, dekubity, katéter, stómia, rehabilitácia
+      domáca ošetrovateľská starostlivosť, ADOS, zdravotná sestra, sestra, sestrička, sestra domov,
+      sestrička domov, ošetrovateľka, preväzy, injekcie, inzulín, odber krvi, infúzia, preležaniny,
+      dekubity, katéter, stómia, rehabilitácia
 
   - targets:
       - help_type/senior_home
@@ -239,6 +254,24 @@ groups:
     sk: >-
       špecializované zariadenie
 
+  - targets:
+      - help_type/home_care
+      - help_type/senior_home
+      - article/choosing-a-home
+    cs: >-
+      dům s pečovatelskou službou, domov s pečovatelskou službou, pečovatelský dům
+    sk: >-
+      dom s opatrovateľskou službou, opatrovateľský dom
+
+  - targets:
+      - help_type/home_care
+      - help_type/personal_assistance
+      - article/disability-cards-and-aids
+    cs: >-
+      odvoz, odvoz k lékaři, doprava k lékaři, taxi
+    sk: >-
+      odvoz, odvoz k lekárovi, preprava k lekárovi, taxi
+
   # Conditions
   - targets:
       - group/dementia
@@ -246,10 +279,11 @@ groups:
       - help_type/special_regime_home
       - helpline/alzheimer-society
     cs: >-
-      Alzheimer, Alzheimerova choroba, Alzheimerova nemoc, alzhajmr, demence, stařecká demence, zapomíná,
-      zapomínání, paměť, zmatenost, zmatená, bloudí
+      Alzheimer, Alzheimerova choroba, Alzheimerova nemoc, Alzheimer centrum, alzhajmr, demence, stařecká
+      demence, zapomíná, zapomínání, paměť, zmatenost, zmatená, bloudí, agresivita, agresivní, neklid
     sk: >-
-      Alzheimer, alzhajmer, Alzheimerova choroba, demencia, zabúda, zabúdanie, pamäť, zmätenosť, blúdi
+      Alzheimer, alzhajmer, Alzheimerova choroba, demencia, zabúda, zabúdanie, pamäť, zmätenosť, blúdi,
+      agresivita, agresívny, nepokoj
 
   - targets:
       - article/child-with-disability
@@ -306,6 +340,16 @@ groups:
       senioři, důchodci, staří lidé
     sk: >-
       seniori, dôchodcovia, starší ľudia
+
+  - targets:
+      - article/first-steps
+      - article/carers-leave
+      - help_type/home_health
+      - help_type/home_hospice
+    cs: >-
+      rakovina, onkologie, nádor, vážná nemoc
+    sk: >-
+      rakovina, onkológia, nádor, vážna choroba
 
   # Money and rights
   - targets:
@@ -423,7 +467,7 @@ groups:
       - article/first-steps
       - article/benefits-overview
     cs: >-
-      první kroky, kde začít, začátek, co dělat, nevím si rady
+      první kroky, jsem pečující, kde začít, začátek, co dělat, nevím si rady
     sk: >-
       prvé kroky, kde začať, začiatok, čo robiť, neviem si rady
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { createKeyTable, findRowsByPrefix } from '@/domain/key-table';
+import { createSortedKeyTable, findRowsByPrefix } from '@/domain/key-table';
 import { AGE_GROUPS, TARGET_GROUPS } from '@/domain/provider';
 import {
   type ContentIndex,
@@ -52,16 +52,19 @@ export function compileSynonyms(filePath: string, contentIndexes: ContentIndex[]
   const stopWords = getUniqueValues([...file.stopWords.cs, ...file.stopWords.sk].flatMap(parseSearchTerms));
   const createPhraseKey = (phrase: string): string =>
     removeStopWords(parseSearchTerms(phrase), stopWords).join(' ');
-  const phrases = file.groups
-    .flatMap(({ cs, sk }, groupIndex) =>
-      getUniqueValues([...cs, ...sk].map(createPhraseKey)).map((key) => ({ key, groupIndex })),
-    )
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key));
+  const phrases = createSortedKeyTable(
+    file.groups.flatMap(({ cs, sk }, groupIndex) =>
+      getUniqueValues([...cs, ...sk].map(createPhraseKey)).map((key): [string, string] => [
+        key,
+        String(groupIndex),
+      ]),
+    ),
+  );
 
   return {
     table: {
       stopWords,
-      phrases: createKeyTable(phrases.map(({ key, groupIndex }) => [key, String(groupIndex)])),
+      phrases,
       tagGroups: file.groups.map(({ targets }) => targets),
     },
     czechPhrases: file.groups.flatMap(({ cs }) => cs),

@@ -2,6 +2,7 @@ import { COUNTRY_LOCALES, type CountryCode } from '@/domain/country';
 import type { DataSource } from '@/domain/data-source';
 import type { Country, Directory, DistrictSummary } from '@/domain/dataset';
 import { type District, selectNearbyArea } from '@/domain/district';
+import { createSortedKeyTable } from '@/domain/key-table';
 import type { Provider } from '@/domain/provider';
 import { normalizeSearchText } from '@/domain/text-match';
 
@@ -39,7 +40,7 @@ export function buildDirectory(input: DirectoryInput): Directory {
         collator.compare(left.regionName, right.regionName) || collator.compare(left.name, right.name),
     ),
     listingsByDistrictId,
-    districtIdByProviderId: Object.fromEntries(
+    districtIdByProviderId: createSortedKeyTable(
       providers.flatMap(({ id, districtIds: [districtId] }) => (districtId ? [[id, districtId]] : [])),
     ),
     municipalities: buildMunicipalityTable(municipalities, collator),

@@ -1,4 +1,4 @@
-import { createKeyTable } from '@/domain/key-table';
+import { createKeyTable, createSortedKeyTable } from '@/domain/key-table';
 import { FIELD_WEIGHTS, type Vocabulary, WEIGHT_BIT_COUNT, type WordIndex } from '@/domain/search-index';
 import { splitWords } from '@/domain/search-term';
 import { normalizeSearchText, parseSearchTerms } from '@/domain/text-match';
@@ -19,10 +19,11 @@ export function buildWordIndex(entries: IndexEntry[]): WordIndex {
     }
   });
 
-  const words = [...postingsByWord.keys()].sort();
   return {
     entryCount: entries.length,
-    words: createKeyTable(words.map((word) => [word, JSON.stringify(postingsByWord.get(word))])),
+    words: createSortedKeyTable(
+      [...postingsByWord].map(([word, postings]) => [word, JSON.stringify(postings)]),
+    ),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Directory, Listing } from '@/domain/dataset';
 import type { HelpType } from '@/domain/help-type';
+import { findRowsByPrefix, readValue } from '@/domain/key-table';
 import type { Provider } from '@/domain/provider';
 
 export function getListings(directory: Directory, districtId: string, helpType: HelpType): Listing[] {
@@ -15,9 +16,13 @@ export function findProvider(
 ): Provider | undefined {
   const localProvider = findProviderInDistrict(directory, providerId, preferredDistrictId);
   return (
-    localProvider ??
-    findProviderInDistrict(directory, providerId, directory.districtIdByProviderId[providerId])
+    localProvider ?? findProviderInDistrict(directory, providerId, findDistrictId(directory, providerId))
   );
+}
+
+function findDistrictId({ districtIdByProviderId }: Directory, providerId: string): string | undefined {
+  const [row] = findRowsByPrefix(districtIdByProviderId, providerId, 1);
+  return row?.key === providerId ? readValue(districtIdByProviderId, row) : undefined;
 }
 
 function findProviderInDistrict(
@@ -25,7 +30,7 @@ function findProviderInDistrict(
   providerId: string,
   districtId: string | undefined,
 ): Provider | undefined {
-  // Both ids can come from a deep link, so inherited keys such as "constructor" must not match.
+  // districtId can come from a deep link, so inherited keys such as "constructor" must not match.
   if (districtId === undefined || !Object.hasOwn(directory.listingsByDistrictId, districtId))
     return undefined;
   return directory.listingsByDistrictId[districtId]?.find(({ provider }) => provider.id === providerId)

@@ -41,8 +41,8 @@ export type Directory = {
   districts: DistrictSummary[];
   /** Every district's listings, sorted by name. */
   listingsByDistrictId: Record<string, Listing[]>;
-  /** One district that lists the provider. */
-  districtIdByProviderId: Record<string, string>;
+  /** Sorted provider ids. A value is the id of one district that lists the provider. */
+  districtIdByProviderId: KeyTable;
   /** By search key, most populous first. A value is the district's id, a space and the name. */
   municipalities: KeyTable;
   districtIdsByPostalCode: Record<string, string[]>;

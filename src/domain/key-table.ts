@@ -18,6 +18,13 @@ export function createKeyTable(rows: [key: string, value: string][]): KeyTable {
   return table;
 }
 
+/** Creates a table for `findRowsByPrefix`. Rows with equal keys keep their order. */
+export function createSortedKeyTable(rows: [key: string, value: string][]): KeyTable {
+  return createKeyTable(
+    [...rows].sort(([first], [second]) => Number(first > second) - Number(first < second)),
+  );
+}
+
 export function readValue({ keys, values }: KeyTable, row: KeyRow): string {
   const offset = Number(keys.slice(row.start + 1 + row.key.length, row.end));
   return values.slice(offset, values.indexOf('\n', offset));
@@ -40,8 +47,8 @@ export function findRows(
   return rows;
 }
 
-/** Returns the rows whose key starts with `prefix`. The keys of `sortedTable` must be in code unit order. */
-export function findRowsByPrefix(sortedTable: KeyTable, prefix: string): KeyRow[] {
+/** Returns up to `maxCount` rows whose key starts with `prefix`. It is a binary search. */
+export function findRowsByPrefix(sortedTable: KeyTable, prefix: string, maxCount = Infinity): KeyRow[] {
   let low = 0;
   let high = sortedTable.keys.length;
   while (low < high) {
@@ -51,7 +58,7 @@ export function findRowsByPrefix(sortedTable: KeyTable, prefix: string): KeyRow[
   }
 
   const rows: KeyRow[] = [];
-  while (low < sortedTable.keys.length) {
+  while (low < sortedTable.keys.length && rows.length < maxCount) {
     const row = readRow(sortedTable, low);
     if (!row.key.startsWith(prefix)) break;
     rows.push(row);

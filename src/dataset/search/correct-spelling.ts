@@ -1,7 +1,7 @@
 import { findRows, readValue } from '@/domain/key-table';
 import type { Vocabulary } from '@/domain/search-index';
 
-const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Returns the spelling of the known word nearest to the normalised `word`. Earlier words win a tie. */
