@@ -13,7 +13,7 @@ import { SELF_TEST_STATES } from './states/self-test';
 import { SETTINGS_STATES } from './states/settings';
 import { SHELL_STATES } from './states/shell';
 import { START_STATES } from './states/start';
-import { test } from '../support/fixtures';
+import { sharedPageTest as test } from '../support/fixtures';
 import { waitForStableLayout } from '../support/viewport';
 
 const SCREEN_STATES = [
@@ -32,9 +32,6 @@ type InspectState = (options: { page: Page; profileName: string; stateName: stri
 
 /** Defines a test for each state in each profile, which opens the state and then calls `inspectState`. */
 export function defineScreenStateTests(inspectState: InspectState): void {
-  // Scenarios keep their data in memory, so tests can share a context, which is three times faster.
-  test.use({ reuseContext: true, contextOptions: { reducedMotion: 'reduce' } });
-
   for (const { name: profileName, countryCode, scenarios, viewport, colorScheme } of PROFILES) {
     for (const { name: stateName, path, expectedText, expectedErrorText, ...state } of SCREEN_STATES) {
       test.describe(profileName, () => {

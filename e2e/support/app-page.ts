@@ -16,22 +16,6 @@ declare global {
 export class AppPage {
   constructor(readonly page: Page) {}
 
-  async interceptExternalUrls(): Promise<void> {
-    // react-native-web navigates to a tel: URL, and opens any other URL in a new window.
-    await this.page.addInitScript(() => {
-      window.openedUrls = [];
-      window.open = (url) => {
-        window.openedUrls.push(String(url));
-        return null;
-      };
-      window.navigation.addEventListener('navigate', (event) => {
-        if (!event.destination.url.startsWith('tel:')) return;
-        event.preventDefault();
-        window.openedUrls.push(event.destination.url);
-      });
-    });
-  }
-
   /** Returns the URLs that the app handed to the dialer, the mail app or a browser since its launch. */
   getOpenedUrls(): Promise<string[]> {
     return this.page.evaluate(() => window.openedUrls);
@@ -43,7 +27,8 @@ export class AppPage {
     await this.page.goto(
       scenarios.length === 0 ? path : `${path}${separator}scenario=${scenarios.join(',')}`,
     );
-    await this.page.getByRole('button').first().waitFor();
+    // Polls on every frame, whereas a locator backs off to half a second.
+    await this.page.waitForFunction(() => document.querySelector('[role="button"]') !== null);
   }
 
   getElement(role: Role, label: string | RegExp): Locator {
@@ -106,6 +91,20 @@ export class AppPage {
       buffer: Buffer.from(text),
     });
   }
+}
+
+/** Runs in the page. react-native-web navigates to a tel: URL, and opens any other URL in a new window. */
+export function interceptExternalUrls(): void {
+  window.openedUrls = [];
+  window.open = (url) => {
+    window.openedUrls.push(String(url));
+    return null;
+  };
+  window.navigation.addEventListener('navigate', (event) => {
+    if (!event.destination.url.startsWith('tel:')) return;
+    event.preventDefault();
+    window.openedUrls.push(event.destination.url);
+  });
 }
 
 function createPrefixPattern(text: string): RegExp {

@@ -9,6 +9,8 @@ export function createLaunchOptions(): LaunchOptions {
     // Where both are missing, Playwright uses its own build, or explains how to install it.
     executablePath: process.env.CHROMIUM_PATH || findChromiumOnPath(),
     args: [
+      // A request to another host fails its test, and never leaves the computer.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',

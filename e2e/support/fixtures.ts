@@ -1,6 +1,6 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { AppPage } from './app-page';
+import { AppPage, interceptExternalUrls } from './app-page';
 
 const CURRENT_TIME = '2027-01-08T10:00:00+01:00';
 
@@ -15,26 +15,24 @@ type Fixtures = {
 export const test = baseTest.extend<Fixtures>({
   expectedErrorText: [null, { option: true }],
 
-  app: async ({ page }, provide) => {
-    await page.clock.setFixedTime(CURRENT_TIME);
-    const app = new AppPage(page);
-    await app.interceptExternalUrls();
-    await provide(app);
+  page: async ({ page }, provide) => {
+    await preparePage(page);
+    await provide(page);
   },
 
+  app: ({ page }, provide) => provide(new AppPage(page)),
+
   consoleGuard: [
-    async ({ context, expectedErrorText }, provide) => {
+    async ({ page, expectedErrorText }, provide) => {
       const errorTexts: string[] = [];
-      context.on('console', (message) => {
+      page.on('console', (message) => {
         if (message.type() === 'error') errorTexts.push(message.text());
       });
-      context.on('weberror', (webError) => errorTexts.push(String(webError.error())));
+      page.on('pageerror', (error) => errorTexts.push(error.stack || error.message));
 
       await provide();
 
-      // The next test may reuse the context.
-      context.removeAllListeners('console');
-      context.removeAllListeners('weberror');
+      page.removeAllListeners('console').removeAllListeners('pageerror');
       const unexpectedTexts = errorTexts.filter(
         (text) => !expectedErrorText || !text.includes(expectedErrorText),
       );
@@ -44,24 +42,41 @@ export const test = baseTest.extend<Fixtures>({
   ],
 
   networkGuard: [
-    async ({ context, baseURL }, provide) => {
-      const blockedUrls: string[] = [];
-      await context.route(
-        (url) => url.origin !== baseURL,
-        (route) => {
-          blockedUrls.push(route.request().url());
-          return route.abort();
-        },
-      );
-      await context.routeWebSocket(/./, (socket) => {
-        blockedUrls.push(socket.url());
-        return socket.close();
-      });
+    async ({ page, baseURL }, provide) => {
+      const urls: string[] = [];
+      page.on('request', (request) => urls.push(request.url()));
+      page.on('websocket', (socket) => urls.push(socket.url()));
 
       await provide();
 
-      expect(blockedUrls, 'requests to another origin').toEqual([]);
+      page.removeAllListeners('request').removeAllListeners('websocket');
+      const foreignUrls = urls.filter((url) => new URL(url).origin !== baseURL);
+      expect(foreignUrls, 'requests to another origin').toEqual([]);
     },
     { auto: true },
   ],
 });
+
+/** Reuses one page in each worker, which is much faster. Its tests must open the app with a scenario. */
+export const sharedPageTest = test.extend<object, { sharedPage: Page }>({
+  sharedPage: [
+    async ({ browser }, provide, { project }) => {
+      const page = await browser.newPage({ ...project.use, reducedMotion: 'reduce' });
+      await preparePage(page);
+      await provide(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  page: async ({ sharedPage, viewport, colorScheme }, provide) => {
+    if (viewport) await sharedPage.setViewportSize(viewport);
+    await sharedPage.emulateMedia({ colorScheme });
+    await provide(sharedPage);
+  },
+});
+
+async function preparePage(page: Page): Promise<void> {
+  await page.clock.setFixedTime(CURRENT_TIME);
+  await page.addInitScript(interceptExternalUrls);
+}
