@@ -21,20 +21,22 @@ export type ImportedProviders = Omit<ImportResult, 'records'> & {
 
 /** Reads, corrects and normalises one source file. A file of which no row is usable is refused. */
 export async function importProviders(filePath: string, options: ImportOptions): Promise<ImportedProviders> {
-  const { records, ...imported } = await importFile(filePath, options.format, options);
-  const corrected = applyCorrections(records, options.corrections ?? []);
-  const normalized = normalizeProviders(corrected.records, options.sourceId, options);
-  const problems = [...imported.problems, ...normalized.problems];
+  const { records, ...importResult } = await importFile(filePath, options.format, options);
+  const correctionResult = applyCorrections(records, options.corrections ?? []);
+  const normalizationResult = normalizeProviders(correctionResult.records, options.sourceId, options);
+  const problems = [...importResult.problems, ...normalizationResult.problems];
 
-  if (corrected.records.length > 0 && normalized.providers.length === 0) {
+  if (correctionResult.records.length > 0 && normalizationResult.providers.length === 0) {
     const problemLines = problems.slice(0, MAX_QUOTED_PROBLEM_COUNT).map(formatProblem);
     throw new InputError([`${filePath} has no usable row.`, ...problemLines].join('\n'));
   }
   return {
-    ...imported,
+    ...importResult,
     problems,
-    providers: normalized.providers.filter(({ endDate }) => endDate === null || endDate >= options.today),
+    providers: normalizationResult.providers.filter(
+      ({ endDate }) => endDate === null || endDate >= options.today,
+    ),
     publishedIds: new Set(records.flatMap(({ values }) => values.id || [])),
-    correctionProblems: corrected.problems,
+    correctionProblems: correctionResult.problems,
   };
 }

@@ -1,4 +1,4 @@
-/** A fault in a file or an argument that the editor can fix. Commands print it without a stack trace. */
+/** An error in a file or an argument that the editor can fix. Commands print it without a stack trace. */
 export class InputError extends Error {}
 
 export function getErrorMessage(error: unknown): string {

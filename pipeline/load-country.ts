@@ -11,7 +11,7 @@ import { type LoadedSource, loadSource } from './load-source';
 import type { Municipality } from './municipality';
 import { buildDirectory } from './output/build-directory';
 import type { Problem } from './problem';
-import { findInputFile } from './readers/read-table';
+import { findInputFile } from './readers/find-input-file';
 import { getCountryDirectory } from './registry-directory';
 import { readSources } from './sources';
 
@@ -31,7 +31,7 @@ export async function loadCountry(
   context: CountryContext,
 ): Promise<LoadedCountry> {
   const countryDirectory = getCountryDirectory(registryDirectory, context.countryCode);
-  const { corrections, problems: unreadableCorrections } = await readCorrections(countryDirectory);
+  const { corrections, problems: correctionParseProblems } = await readCorrections(countryDirectory);
 
   const sources: LoadedSource[] = [];
   const absentFileNames: string[] = [];
@@ -64,7 +64,7 @@ export async function loadCountry(
     absentFileNames,
     problems: [...sources.flatMap((source) => source.problems), ...(municipalityTable?.problems ?? [])],
     correctionProblems: [
-      ...unreadableCorrections,
+      ...correctionParseProblems,
       ...findUnmatchedCorrections(corrections, sources),
       ...sources.flatMap((source) => source.correctionProblems),
     ],

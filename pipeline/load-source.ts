@@ -4,10 +4,11 @@ import type { DataSource } from '@/domain/data-source';
 
 import type { Correction } from './corrections/read-corrections';
 import type { CountryContext } from './country-context';
-import { getDownloadDirectory, readDownloadDates } from './download/download-dates';
+import { readDownloadDates } from './download/download-dates';
 import { type ImportedProviders, importProviders } from './import-providers';
 import { InputError } from './input-error';
-import { findInputFile } from './readers/read-table';
+import { findInputFile } from './readers/find-input-file';
+import { getDownloadDirectory } from './registry-directory';
 import type { Source } from './sources';
 
 export type LoadedSource = ImportedProviders & {
@@ -25,10 +26,10 @@ export async function loadSource(source: Source, context: SourceContext): Promis
   const filePath = findInputFile(directory, source.fileName);
   if (!filePath) {
     if (source.isOptional) return null;
-    const advice = source.download
+    const hint = source.download
       ? 'Run "npm run data:download".'
       : 'Add it, or set "isOptional" in sources.json.';
-    throw new InputError(`${path.join(directory, source.fileName)} does not exist. ${advice}`);
+    throw new InputError(`${path.join(directory, source.fileName)} does not exist. ${hint}`);
   }
 
   const downloadDate = source.download ? readDownloadDates(countryDirectory)[source.fileName] : null;
@@ -38,20 +39,28 @@ export async function loadSource(source: Source, context: SourceContext): Promis
   }
 
   const { id, format, title, publisher, url, licence } = source;
-  const imported = await importProviders(filePath, { ...context, format, sourceId: id, dataDate: fileDate });
-  const { providers } = imported;
+  const importResult = await importProviders(filePath, {
+    ...context,
+    format,
+    sourceId: id,
+    dataDate: fileDate,
+  });
+  const { providers } = importResult;
   if (providers.length === 0 && format !== 'provider_table') {
     throw new InputError(`${filePath} has no provider of any help type.`);
   }
-  const dataDate = fileDate ?? findNewestDate(providers.map((provider) => provider.updatedAt));
-  if (!dataDate || providers.length === 0) return { ...imported, filePath, dataSource: null };
+  if (providers.length === 0) return { ...importResult, filePath, dataSource: null };
+
+  // A mistyped future year would become the dataset's version, and suppress the stale-data banner.
+  const providerDates = providers.map(({ updatedAt }) => updatedAt).filter((date) => date <= context.today);
+  const dataDate = fileDate ?? findNewestDate(providerDates) ?? context.today;
 
   // A type without any provider means that the registry renamed it, not that the country has none.
   const completeHelpTypes = source.completeHelpTypes.filter((helpType) =>
     providers.some((provider) => provider.types.includes(helpType)),
   );
   return {
-    ...imported,
+    ...importResult,
     filePath,
     dataSource: { id, title, publisher, url, licence, dataDate, completeHelpTypes },
   };

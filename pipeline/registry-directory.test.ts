@@ -4,8 +4,8 @@ import { createTemporaryDirectory, removeTemporaryDirectories } from './fixtures
 import { findRegistryDirectory } from './registry-directory';
 
 const SHARED_FILE = { 'shared/registries/cz/sources.json': '[]' };
-const CZECH_DOWNLOAD = { 'project/registries/cz/downloads/dates.json': '{}' };
-const SLOVAK_DOWNLOAD = { 'project/registries/sk/downloads/dates.json': '{}' };
+const CZECH_DOWNLOAD = { 'project/registries/cz/downloads/rpss.json': '{}' };
+const SLOVAK_DOWNLOAD = { 'project/registries/sk/downloads/issos.csv': '' };
 
 beforeEach(() => {
   delete process.env.REGISTRY_DIRECTORY;
@@ -21,6 +21,11 @@ test('prefers the environment variable', () => {
 test.each([
   ['both countries are', { ...SHARED_FILE, ...CZECH_DOWNLOAD, ...SLOVAK_DOWNLOAD }, 'project/registries'],
   ['only one country is', { ...SHARED_FILE, ...CZECH_DOWNLOAD }, 'shared/registries'],
+  [
+    'the second country is partly',
+    { ...SHARED_FILE, ...CZECH_DOWNLOAD, 'project/registries/sk/downloads/.partial/issos.csv': '' },
+    'shared/registries',
+  ],
 ])('chooses the directory when %s downloaded', (_description, files, expected) => {
   const directory = createTemporaryDirectory(files);
 

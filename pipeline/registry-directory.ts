@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { COUNTRY_CODES, type CountryCode } from '@/domain/country';
 
-import { hasDownloads } from './download/download-dates';
 import { PROJECT_DIRECTORY } from './project-directory';
 
 export const PROJECT_REGISTRY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'registries');
@@ -22,4 +21,17 @@ export function findRegistryDirectory(projectDirectory = PROJECT_DIRECTORY): str
 
 export function getCountryDirectory(registryDirectory: string, countryCode: CountryCode): string {
   return path.join(registryDirectory, countryCode.toLowerCase());
+}
+
+export function getDownloadDirectory(countryDirectory: string): string {
+  return path.join(countryDirectory, 'downloads');
+}
+
+/** Files that were saved with a browser count too. Hidden ones, such as an interrupted download, do not. */
+function hasDownloads(countryDirectory: string): boolean {
+  const downloadDirectory = getDownloadDirectory(countryDirectory);
+  return (
+    fs.existsSync(downloadDirectory) &&
+    fs.readdirSync(downloadDirectory).some((name) => !name.startsWith('.'))
+  );
 }

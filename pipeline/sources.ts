@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
@@ -5,6 +6,7 @@ import { DataSourceSchema } from '@/domain/data-source';
 
 import { getUniqueValues } from './collections';
 import { FORMATS } from './importers/import-file';
+import { InputError } from './input-error';
 import { readJsonFile } from './readers/read-json-file';
 
 const HttpUrlSchema = v.pipe(v.string(), v.url(), v.regex(/^https?:/));
@@ -43,5 +45,11 @@ const SourceListSchema = v.pipe(
 );
 
 export function readSources(countryDirectory: string): Source[] {
-  return readJsonFile(path.join(countryDirectory, 'sources.json'), SourceListSchema);
+  const filePath = path.join(countryDirectory, 'sources.json');
+  if (!fs.existsSync(filePath)) {
+    throw new InputError(
+      `${filePath} does not exist. A registry directory needs both cz/sources.json and sk/sources.json.`,
+    );
+  }
+  return readJsonFile(filePath, SourceListSchema);
 }

@@ -40,10 +40,15 @@ test('data:build turns what data:download fetched into a dataset', async () => {
 
   expect(loadDataset(outputDirectory).dataset.directories).toMatchObject({
     CZ: {
-      districtIdByProviderId: { 'cz-rpss-0000001': 'CZ0204', 'cz-nrpzs-1': 'CZ0204' },
+      listingsByDistrictId: {
+        CZ0204: [{ provider: { id: 'cz-rpss-0000001' } }, { provider: { id: 'cz-nrpzs-1' } }],
+      },
       municipalities: { values: 'CZ0204 Lipová Lhota\nCZ0100 Praha\n' },
     },
-    SK: { districtIdByProviderId: { 'sk-issos-1': 'SK0417' }, country: { dataDate: '2026-11-01' } },
+    SK: {
+      listingsByDistrictId: { SK0417: [{ provider: { id: 'sk-issos-1' } }] },
+      country: { dataDate: '2026-11-01' },
+    },
   });
 });
 

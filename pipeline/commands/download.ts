@@ -11,8 +11,7 @@ import { readSources } from '../sources';
 import { runCommand } from './run-command';
 
 const DEFAULT_TIMEOUT_SECONDS = 120;
-/** Node's fetch gives up on a silent server after this time by itself. */
-const MAX_TIMEOUT_SECONDS = 300;
+const MAX_TIMEOUT_SECONDS = 3600;
 
 type Options = { registryDirectory: string; timeout: number };
 
@@ -67,7 +66,7 @@ runCommand(
     )
     .option(
       '--timeout <seconds>',
-      'how long a server may stay silent',
+      'the idle timeout of a connection',
       parseTimeoutArgument,
       DEFAULT_TIMEOUT_SECONDS,
     )

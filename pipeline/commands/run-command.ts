@@ -3,7 +3,7 @@ import type { Command } from 'commander';
 import { ContentError } from '../content/content-error';
 import { InputError } from '../input-error';
 
-/** Prints the faults of files and arguments as one message. Only a programming error keeps its stack trace. */
+/** Prints an input or system error as its message. Only a programming error keeps its stack trace. */
 export function runCommand(command: Command): void {
   // The reader of a pipe, such as `head`, may close it before the output ends.
   process.stdout.on('error', (error: NodeJS.ErrnoException) => {

@@ -27,6 +27,11 @@ test.each([
     ['+420200000002'],
   ],
   [
+    'matches an old phone regardless of its calling code',
+    'cz-test-1,change,phones,200000002,+420200000001',
+    ['+420200000002'],
+  ],
+  [
     'keeps a value that the registry has since changed',
     'cz-test-1,change,phones,200000002,200000003',
     ['+420200000001'],

@@ -1,10 +1,12 @@
 import { getUniqueValues, groupItems } from '../collections';
+import { splitPhones } from '../normalizers/phone';
 import type { Field, SiteRecord } from '../normalizers/site-record';
 import { getComparisonKey } from '../normalizers/text';
 import type { Problem } from '../problem';
 import type { Correction } from './read-corrections';
 
 const ADDRESS_FIELDS: Field[] = ['street', 'postal_code', 'town', 'district'];
+const PHONE_PREFIX = /^0*(42[01])?(?=\d{9}$)/;
 
 /**
  * Corrects the published values before they are normalised, so that a correction passes the same checks
@@ -42,10 +44,10 @@ function applyCorrection(records: SiteRecord[], correction: Correction, problems
   const getValue = (record: SiteRecord): string => record.values[field] ?? '';
   const publishedValues = getUniqueValues(records.map(getValue));
   const publishedText = publishedValues.map((text) => JSON.stringify(text)).join(', ');
-  const isMatch = (record: SiteRecord): boolean =>
-    oldValue === '' || getComparisonKey(getValue(record)) === getComparisonKey(oldValue);
+  const hasOldValue = (record: SiteRecord): boolean =>
+    oldValue === '' || getValueKey(field, getValue(record)) === getValueKey(field, oldValue);
 
-  if (!records.some(isMatch)) {
+  if (!records.some(hasOldValue)) {
     const reason = `no longer matches: ${providerId} now has ${field} ${publishedText}`;
     problems.push({ location: getLocation('old_value'), value: oldValue, reason });
     return records;
@@ -63,7 +65,17 @@ function applyCorrection(records: SiteRecord[], correction: Correction, problems
     });
     return records;
   }
-  return records.map((record) => (isMatch(record) ? replaceValue(record, field, value, correction) : record));
+  return records.map((record) =>
+    hasOldValue(record) ? replaceValue(record, field, value, correction) : record,
+  );
+}
+
+/** Editors copy a phone from the app or the report, where it has a calling code that the registry may omit. */
+function getValueKey(field: Field, text: string): string {
+  if (field !== 'phones') return getComparisonKey(text);
+  return splitPhones(text)
+    .map((phone) => getComparisonKey(phone).replace(PHONE_PREFIX, ''))
+    .join('');
 }
 
 function replaceValue(record: SiteRecord, field: Field, value: string, correction: Correction): SiteRecord {

@@ -1,7 +1,8 @@
 import { parseKey } from '../normalizers/scalars';
 import { type Field, FIELDS } from '../normalizers/site-record';
 import type { Problem } from '../problem';
-import { findInputFile, readTable } from '../readers/read-table';
+import { findInputFile } from '../readers/find-input-file';
+import { readTable } from '../readers/read-table';
 
 const ACTIONS = ['change', 'add_districts', 'hide'] as const;
 /** Saved items refer to the id, so it cannot be corrected. */

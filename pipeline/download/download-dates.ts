@@ -3,24 +3,16 @@ import path from 'node:path';
 import * as v from 'valibot';
 
 import { readJsonFile } from '../readers/read-json-file';
+import { getDownloadDirectory } from '../registry-directory';
 
 const DownloadDatesSchema = v.record(v.string(), v.pipe(v.string(), v.isoDate()));
 
 /** ISO dates by file name. */
 export type DownloadDates = v.InferOutput<typeof DownloadDatesSchema>;
 
-export function getDownloadDirectory(countryDirectory: string): string {
-  return path.join(countryDirectory, 'downloads');
-}
-
-export function hasDownloads(countryDirectory: string): boolean {
-  return fs.existsSync(getDatesPath(countryDirectory));
-}
-
 export function readDownloadDates(countryDirectory: string): DownloadDates {
-  return hasDownloads(countryDirectory)
-    ? readJsonFile(getDatesPath(countryDirectory), DownloadDatesSchema)
-    : {};
+  const datesPath = getDatesPath(countryDirectory);
+  return fs.existsSync(datesPath) ? readJsonFile(datesPath, DownloadDatesSchema) : {};
 }
 
 export function recordDownloadDates(countryDirectory: string, newDates: DownloadDates): void {

@@ -88,7 +88,7 @@ test('reports progress up to the size of the file', async () => {
   );
 });
 
-test.each<[string, Route, string]>([
+describe.each<[string, Route, string]>([
   ['an error status', (response) => response.writeHead(503).end(CSV_TEXT), 'status 503'],
   [
     'a cut connection',
@@ -104,17 +104,31 @@ test.each<[string, Route, string]>([
     (response) => response.writeHead(200, { 'content-length': 100_000_001 }).flushHeaders(),
     'limit of 100 MB',
   ],
-])('keeps the previous file after %s', async (_description, route, message) => {
-  await expect(downloadSlovakRegistry({ export: route })).rejects.toThrow(message);
-  expect(readDownloads()).toEqual({ 'issos.csv': 'previous' });
+])('after %s', (_description, route, expectedMessage) => {
+  test('names the cause', async () => {
+    await expect(downloadSlovakRegistry({ export: route })).rejects.toThrow(expectedMessage);
+  });
+
+  test('keeps the previous file', async () => {
+    await Promise.allSettled([downloadSlovakRegistry({ export: route })]);
+
+    expect(readDownloads()).toEqual({ 'issos.csv': 'previous' });
+  });
 });
 
-test.each<[string, Route]>([
+describe.each<[string, Route]>([
   ['before the response', () => undefined],
   ['within the body', (response) => response.write('Názov')],
-])('keeps the previous file after a timeout %s', async (_description, route) => {
-  await expect(downloadSlovakRegistry({ export: route }, { timeoutMs: 100 })).rejects.toThrow(
-    'timeout: no data for 0.1 s',
-  );
-  expect(readDownloads()).toEqual({ 'issos.csv': 'previous' });
+])('after a timeout %s', (_description, route) => {
+  test('names the cause', async () => {
+    await expect(downloadSlovakRegistry({ export: route }, { timeoutMs: 100 })).rejects.toThrow(
+      'timeout: no data for 0.1 s',
+    );
+  });
+
+  test('keeps the previous file', async () => {
+    await Promise.allSettled([downloadSlovakRegistry({ export: route }, { timeoutMs: 100 })]);
+
+    expect(readDownloads()).toEqual({ 'issos.csv': 'previous' });
+  });
 });

@@ -7,8 +7,9 @@ import { importProviders } from '../import-providers';
 import { getErrorMessage, InputError } from '../input-error';
 import { parseDate } from '../normalizers/date';
 import { readJsonFile } from '../readers/read-json-file';
+import { getDownloadDirectory } from '../registry-directory';
 import type { Download, Source } from '../sources';
-import { type DownloadDates, getDownloadDirectory, recordDownloadDates } from './download-dates';
+import { type DownloadDates, recordDownloadDates } from './download-dates';
 import { fetchFile, type FetchOptions } from './fetch-file';
 
 const TimestampSchema = v.object({

@@ -13,7 +13,7 @@ import { assertWithinSizeLimit } from '../readers/size-limit';
 export type Progress = { filePath: string; byteCount: number; totalByteCount: number | null };
 
 export type FetchOptions = {
-  /** The longest silence of the server. A slow download that keeps receiving data has no deadline. */
+  /** The idle timeout. A slow download that keeps receiving data has no deadline. */
   timeoutMs: number;
   onProgress?: (progress: Progress) => void;
 };
@@ -22,7 +22,7 @@ const REQUEST_HEADERS = {
   Accept: '*/*',
   // Without compression, Content-Length is the size of the file.
   'Accept-Encoding': 'identity',
-  // The server would close a kept connection while the previous file is being checked.
+  // The server would close a keep-alive connection while the previous file is being checked.
   Connection: 'close',
 };
 

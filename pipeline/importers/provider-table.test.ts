@@ -82,7 +82,7 @@ test('keeps the usable values of a list', async () => {
   expect(providers[0]?.phones).toEqual(['+420200000001']);
 });
 
-test.each(['4,20602E+11', '4.20602E+11', '420602000000', '#NÁZEV?', '########'])(
+test.each(['4,20602E+11', '4.20602E+11', '420602000000', '-199999581', '#NÁZEV?', 'Chyba:509', '########'])(
   'reports %s as destroyed by Excel',
   async (phones) => {
     const { problems } = await importRows([{ phones }]);
@@ -90,6 +90,18 @@ test.each(['4,20602E+11', '4.20602E+11', '420602000000', '#NÁZEV?', '########']
     expect(problems).toMatchObject([{ value: phones, reason: expect.stringContaining('Excel destroyed') }]);
   },
 );
+
+test.each(['2027-12-08', '08.XII'])('omits hours that Excel converted to the date %s', async (hours) => {
+  const { providers } = await importRows([{ hours }]);
+
+  expect(providers[0]?.hours).toBeNull();
+});
+
+test('reports a row dated in the future', async () => {
+  const { problems } = await importRows([{ updated_at: '8. 1. 2072' }]);
+
+  expect(problems).toMatchObject([{ value: '2072-01-08', reason: 'the date is in the future; row kept' }]);
+});
 
 test.each([{ district: 'Atlantida' }, { help_types: 'taxi' }, { name: '' }, { updated_at: '1/2/2026' }])(
   'leaves out a row with %j',

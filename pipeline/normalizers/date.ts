@@ -6,7 +6,7 @@ const DAY_FIRST = /^(\d{1,2})\. ?(\d{1,2})\. ?(\d{4}|\d{2})$/;
 export function parseDate(text: string): string | null {
   const dateText = text
     .replace(TIME_SUFFIX, '')
-    .replace(DAY_FIRST, (_, day: string, month: string, year: string) =>
+    .replace(DAY_FIRST, (_match, day: string, month: string, year: string) =>
       [year.padStart(4, '20'), month, day].join('-'),
     );
   const [, year, month, day] = YEAR_FIRST.exec(dateText) ?? [];

@@ -1,4 +1,5 @@
 import type { Problem } from '../problem';
+import { CORRUPTED_CELL_REASON, isCorruptedCell } from './corrupted-cell';
 import { type Field, REQUIRED_FIELDS, type SiteRecord } from './site-record';
 import { isBlank, normalizeText, splitList } from './text';
 
@@ -8,10 +9,6 @@ export type FieldRule<T> = {
   reason: string;
   split?: (text: string) => string[];
 };
-
-/** Once `4,20602E+11` is formatted as a number again, it is `420602000000`: valid, but someone else's phone. */
-const DESTROYED_VALUE = /^(\d([.,]\d+)?E\+\d+|42[01]\d{3}0{6}|#[\p{Lu}_/0]+[!?]|#N\/A|#{3,})$/iu;
-const DESTROYED_REASON = 'Excel destroyed the value; format the column as Text and type it again';
 
 /** Reads the fields of `record`, and appends each value that it leaves out to `problems`. */
 export class FieldReader {
@@ -27,8 +24,8 @@ export class FieldReader {
   readList<T>(field: Field, rule: FieldRule<T>, split = rule.split ?? splitList): T[] {
     const text = this.record.values[field]?.trim() ?? '';
     const isRequired = REQUIRED_FIELDS.some((requiredField) => requiredField === field);
-    if (DESTROYED_VALUE.test(text)) {
-      this.reportValue(field, text, DESTROYED_REASON, isRequired);
+    if (isCorruptedCell(field, text)) {
+      this.reportValue(field, text, CORRUPTED_CELL_REASON, isRequired);
       return [];
     }
 
@@ -43,13 +40,13 @@ export class FieldReader {
     return values;
   }
 
-  private reportValue(field: Field, value: string, reason: string, isRowLeftOut: boolean): void {
+  private reportValue(field: Field, value: string, reason: string, isRowOmitted: boolean): void {
     const { id } = this.record.values;
-    const rowDescription = id ? `site of ${id}` : 'row';
+    const rowDescription = id && field !== 'id' ? `site of ${id}` : 'row';
     this.problems.push({
       location: this.record.getLocation(field),
       value,
-      reason: isRowLeftOut ? `${reason}; ${rowDescription} left out` : reason,
+      reason: isRowOmitted ? `${reason}; ${rowDescription} left out` : reason,
     });
   }
 }

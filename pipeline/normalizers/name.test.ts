@@ -1,7 +1,7 @@
 import { normalizeName, selectSiteName } from './name';
 
 const ORGANISATION = 'Spolek Lípa, z. s.';
-const ADDRESS_TEXT = 'Gaštanová 3, 821 06 Bratislava-Podunajské Biskupice';
+const ADDRESS_TEXT = 'Gaštanová 3, 080 01 Gaštanovce-Horné Záhrady';
 
 test.each([
   ['  Domov   Lípa ', 'Domov Lípa'],
@@ -20,8 +20,8 @@ test.each([
 test.each([
   'Pečovatelská služba',
   'ODLEHČOVACÍ SLUŽBY - terénní',
-  'ADOS, Gaštanová, Bratislava',
-  'ADOS, Riečna',
+  'ADOS, Gaštanová, Gaštanovce',
+  'ADOS, Buková',
 ])('replaces the generic name %s with the organisation', (name) => {
   expect(selectSiteName(name, ORGANISATION, ADDRESS_TEXT)).toBe('Spolek Lípa, z. s.');
 });
@@ -34,9 +34,9 @@ test.each(['Denní stacionář Lípa', 'Domov pro seniory Gaštanová', 'Цен�
 );
 
 test('removes an abbreviated address from the end of a name', () => {
-  expect(
-    selectSiteName('ADOS Gaštan, Gaštanová ul., Bratislava-Pod.Biskup.', ORGANISATION, ADDRESS_TEXT),
-  ).toBe('ADOS Gaštan');
+  expect(selectSiteName('ADOS Gaštan, Gaštanová ul., Gaštanovce-Hor.Záhr.', ORGANISATION, ADDRESS_TEXT)).toBe(
+    'ADOS Gaštan',
+  );
 });
 
 test('keeps a generic name when the organisation is unknown', () => {

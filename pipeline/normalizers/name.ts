@@ -14,7 +14,7 @@ export function normalizeName(text: string): string {
     .replaceAll('( ', '(');
   const name = normalizeCommas(quotedName);
 
-  // A brand such as "energeia" keeps its lower-case letter.
+  // A brand such as "lipka" keeps its lower-case letter.
   const isDescriptive = GENERIC_WORDS.has(parseSearchTerms(name)[0] ?? '');
   return isDescriptive ? name.charAt(0).toUpperCase() + name.slice(1) : name;
 }
@@ -24,7 +24,7 @@ export function selectSiteName(name: string, organisation: string | null, addres
   if (organisation === null || name === organisation) return name;
 
   const shortName = removeAddressSuffix(name, addressText);
-  // What follows a service type and a comma locates the site: `ADOS, Riečna`.
+  // What follows a service type and a comma locates the site: `ADOS, Gaštanová`.
   const [leadingSegment = ''] = name.split(',');
   const isGeneric = hasOnlyWords(leadingSegment, (word) => GENERIC_WORDS.has(word));
   const isOrganisationName = [name, shortName].some(
@@ -33,10 +33,10 @@ export function selectSiteName(name: string, organisation: string | null, addres
   return isGeneric || isOrganisationName ? organisation : shortName;
 }
 
-/** `ADOS Nádej, Športová, Gelnica` becomes `ADOS Nádej`. */
+/** `ADOS Gaštan, Gaštanová, Gaštanovce` becomes `ADOS Gaštan`. */
 function removeAddressSuffix(name: string, addressText: string): string {
   const addressWords = [...parseSearchTerms(addressText), ...STREET_WORDS];
-  // A prefix suffices, because names abbreviate: `Bratislava-Pod.Biskup.`
+  // A prefix suffices, because names abbreviate: `Gaštanovce-Hor.Záhr.`
   const isAddressWord = (word: string): boolean =>
     addressWords.some((addressWord) => addressWord.startsWith(word));
 

@@ -11,11 +11,15 @@ import type { SiteRecord } from './site-record';
 export function normalizeProviders(
   records: SiteRecord[],
   sourceId: string,
-  { countryCode, districts }: CountryContext,
+  { countryCode, districts, today }: CountryContext,
 ): { providers: Provider[]; problems: Problem[] } {
   const problems: Problem[] = [];
   const rules = createCountryRules(countryCode, districts);
   const normalizedRecords = records.flatMap((record) => normalizeRecord(record, rules, problems) ?? []);
+  for (const { updatedAt, getLocation } of normalizedRecords.filter((record) => record.updatedAt > today)) {
+    const reason = 'the date is in the future; row kept';
+    problems.push({ location: getLocation('updated_at'), value: updatedAt, reason });
+  }
 
   const providers = [...groupItems(normalizedRecords, ({ id }) => [id]).values()].map((providerRecords) =>
     mergeRecords(providerRecords, { countryCode, sourceId }, problems),

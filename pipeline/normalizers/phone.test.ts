@@ -22,6 +22,15 @@ test.each([
   '420 200 000 001',
   'tel.: 200 000 001',
   '200 000 001 (recepce)',
+  '200 000 001 (Po–Pá 8:00–16:00)',
+  '200\u2011000\u2011001',
+  '+420 (0) 200 000 001',
+  '++420200000001',
+  "'+420200000001",
+  'tel./fax: 200 000 001',
+  'tel. 200 000 001, fax: 200 000 002, 200 000 003',
+  'fax: 200 000 002, tel. 200 000 001',
+  '200 000 002 (fax), 200 000 001',
 ])('normalises the Czech number %s', (text) => {
   expect(parseNumbers(text)).toEqual(['+420200000001']);
 });
@@ -50,6 +59,10 @@ test.each([
   '+420 200 000 001 +420 200 000 002',
   '200 000 001 / 200 000 002',
   '200 000 001 nebo 200 000 002',
+  '200 000 001 a 200 000 002',
+  '200 000 001 | 200 000 002',
+  '+420200000001+420200000002',
+  'tel./fax: 200 000 001, 200 000 002',
 ])('finds both numbers in %j', (text) => {
   expect(parseNumbers(text)).toEqual(['+420200000001', '+420200000002']);
 });
@@ -87,6 +100,16 @@ test.each([
   ['an unassigned prefix', '802 000 001'],
   ['a premium rate', '900 000 001'],
   ['a fax label', 'fax: 200 000 001'],
+  ['a plus sign but no calling code', '+499 110 001'],
+  ['a mistyped calling code', '+430 732 000 001'],
 ])('rejects a number with %s', (_description, text) => {
   expect(parsePhones(text, 'CZ')).toBeNull();
+});
+
+test.each(['421 900 000', '602 000 001'])('rejects the ambiguous Slovak number %s', (text) => {
+  expect(parsePhones(text, 'SK')).toBeNull();
+});
+
+test.each(['+49 30 23125001', '0049 (0)30 23125001'])('normalises the foreign number %s', (text) => {
+  expect(parseNumbers(text)).toEqual(['+493023125001']);
 });

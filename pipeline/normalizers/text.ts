@@ -1,19 +1,12 @@
 import { normalizeSearchText } from '@/domain/text-match';
 
-const ACCENTED_LETTERS = 'áäčďéěíĺľňóôŕřšťúůýž';
-
 /** Some published values hold UTF-8 bytes that were once read as Latin-1: `Ã¡` for `á`. */
-const LETTERS_BY_MOJIBAKE = new Map(
-  [...ACCENTED_LETTERS, ...ACCENTED_LETTERS.toUpperCase()].map((letter) => [
-    Buffer.from(letter).toString('latin1'),
-    letter,
-  ]),
-);
+const MOJIBAKE_LETTER = /[\xc3-\xc5][\x80-\xbf]/g;
 
 /** Returns `text` as one line with single spaces and no invisible characters. */
 export function normalizeText(text: string): string {
   return text
-    .replace(/[\xc3-\xc5][\x80-\xbf]/g, (pair) => LETTERS_BY_MOJIBAKE.get(pair) ?? pair)
+    .replace(MOJIBAKE_LETTER, (bytePair) => Buffer.from(bytePair, 'latin1').toString())
     .replace(/(?!\s)[\p{Cc}\p{Cf}]/gu, '')
     .replace(/\s+/g, ' ')
     .normalize('NFC')

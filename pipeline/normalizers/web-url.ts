@@ -15,7 +15,7 @@ export function splitWebUrls(text: string): string[] {
   return text.split(SEPARATOR).map(normalizeText).filter(Boolean);
 }
 
-/** Repairs the scheme only. A host name is never corrected, because another one may belong to someone else. */
+/** Repairs the scheme only. A host name is never corrected, because the result may have another owner. */
 export function parseWebUrl(text: string): string | null {
   const publishedScheme = SCHEMES.exec(text)?.[1]?.toLowerCase() ?? 'https';
   const scheme = publishedScheme.endsWith('s') ? 'https' : 'http';

@@ -27,6 +27,10 @@ export class JsonNode {
     return items.map((item, index) => new JsonNode(item, `${this.location}[${index}]`, this.problems));
   }
 
+  reportValue(value: string, reason: string): void {
+    this.problems.push({ location: this.location, value, reason });
+  }
+
   /** Stops the import where the value differs from `schema`. */
   parseRequired<T>(schema: v.GenericSchema<unknown, T>): T {
     return parseRequiredValue(schema, this.value, this.location);

@@ -2,15 +2,8 @@ import Papa from 'papaparse';
 
 import { InputError } from '../input-error';
 import { readTextFile } from './read-text-file';
-import {
-  type CellRow,
-  createTable,
-  findHeaderIndex,
-  hasValue,
-  MAX_HEADER_ROW_NUMBER,
-  type Table,
-  type TableLayout,
-} from './table';
+import { type CellRow, createTable, hasValue, type Table } from './table';
+import { findHeaderIndex, MAX_HEADER_ROW_NUMBER, type TableLayout } from './table-header';
 
 const MAX_ROW_COUNT = 200_000;
 

@@ -1,8 +1,9 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import fs from 'node:fs';
 import writeXlsxFile, { type SheetData } from 'write-excel-file/universal';
 
-import { findInputFile, readTable } from './read-table';
-import { createTemporaryDirectory, createTemporaryFile, removeTemporaryDirectories } from '../fixtures/files';
+import { readTable } from './read-table';
+import { createTemporaryFile, removeTemporaryDirectories } from '../fixtures/files';
 
 const LAYOUT = { requiredColumns: ['id', 'help_types'], optionalColumns: ['value'] };
 
@@ -12,11 +13,15 @@ function readCsv(contents: string | Uint8Array) {
   return readTable(createTemporaryFile('table.csv', contents), LAYOUT);
 }
 
-async function readWorkbook(...sheets: SheetData[]) {
+async function createWorkbook(sheets: SheetData[]) {
   const blob = await writeXlsxFile(
     sheets.map((data, index) => ({ data, sheet: `List${index + 1}`, dateFormat: 'd.m.yyyy' })),
   ).toBlob();
-  return readTable(createTemporaryFile('table.xlsx', new Uint8Array(await blob.arrayBuffer())), LAYOUT);
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
+async function readWorkbook(...sheets: SheetData[]) {
+  return readTable(createTemporaryFile('table.xlsx', await createWorkbook(sheets)), LAYOUT);
 }
 
 test.each([
@@ -116,12 +121,16 @@ test('refuses a text file that is named as a workbook', async () => {
   );
 });
 
-test('finds a table that was saved as a workbook', () => {
-  expect(findInputFile(createTemporaryDirectory({ 'table.xlsx': '' }), 'table.csv')).toMatch(/table\.xlsx$/);
-});
+test('reports a cell with a formula error', async () => {
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const entries = unzipSync(await createWorkbook([[['id', 'help_types']]]));
+  const sheetXml = strFromU8(entries[sheetPath] ?? new Uint8Array()).replace(
+    '</sheetData>',
+    '<row r="2"><c r="B2" s="0" t="e"><f>+tel</f><v>#NAME?</v></c></row></sheetData>',
+  );
+  const filePath = createTemporaryFile('table.xlsx', zipSync({ ...entries, [sheetPath]: strToU8(sheetXml) }));
 
-test('refuses a table that exists in both formats', () => {
-  const directory = createTemporaryDirectory({ 'table.csv': '', 'table.xlsx': '' });
+  const { problems } = await readTable(filePath, LAYOUT);
 
-  expect(() => findInputFile(directory, 'table.csv')).toThrow('Keep only one');
+  expect(problems).toMatchObject([{ location: `${filePath}, cell B2`, value: '#NAME?' }]);
 });

@@ -1,12 +1,9 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
-import { InputError } from '../input-error';
 import { readCsvTable } from './read-csv-table';
 import { readXlsxTable } from './read-xlsx-table';
-import type { Table, TableLayout } from './table';
-
-const TABLE_EXTENSION = /\.(csv|xlsx)$/;
+import type { Table } from './table';
+import type { TableLayout } from './table-header';
 
 export async function readTable<Column extends string>(
   filePath: string,
@@ -14,14 +11,4 @@ export async function readTable<Column extends string>(
 ): Promise<Table<Column>> {
   const isWorkbook = path.extname(filePath).toLowerCase() === '.xlsx';
   return isWorkbook ? readXlsxTable(filePath, layout) : readCsvTable(filePath, layout);
-}
-
-/** Returns the path of `fileName` if it exists. A table is found as either CSV or XLSX. */
-export function findInputFile(directory: string, fileName: string): string | null {
-  const fileNames = new Set(
-    ['.csv', '.xlsx'].map((extension) => fileName.replace(TABLE_EXTENSION, extension)),
-  );
-  const filePaths = [...fileNames].map((name) => path.join(directory, name)).filter(fs.existsSync);
-  if (filePaths.length > 1) throw new InputError(`Both ${filePaths.join(' and ')} exist. Keep only one.`);
-  return filePaths[0] ?? null;
 }

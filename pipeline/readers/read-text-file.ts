@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import fs from 'node:fs';
 import { TextDecoder } from 'node:util';
 
@@ -7,11 +8,11 @@ import { assertInputFile } from './size-limit';
 export function readTextFile(filePath: string): string {
   assertInputFile(filePath);
   const bytes = fs.readFileSync(filePath);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  if (!isUtf8(bytes)) {
     throw new InputError(
       `${filePath} is not UTF-8 text. Save it as UTF-8: in Excel, File > Save As > "CSV UTF-8" or "Excel Workbook (.xlsx)".`,
     );
   }
+  // Unlike Buffer.toString, TextDecoder removes a byte order mark.
+  return new TextDecoder().decode(bytes);
 }

@@ -1,15 +1,10 @@
 import readXlsxFile from 'read-excel-file/node';
 
 import { getErrorMessage, InputError } from '../input-error';
+import { findErrorCells } from './find-error-cells';
 import { assertInputFile } from './size-limit';
-import {
-  type CellRow,
-  countColumnNames,
-  createTable,
-  findHeaderIndex,
-  type Table,
-  type TableLayout,
-} from './table';
+import { type CellRow, createTable, type Table } from './table';
+import { countColumnNames, findHeaderIndex, type TableLayout } from './table-header';
 
 type Sheet = { name: string; cellRows: CellRow[] };
 
@@ -35,7 +30,8 @@ export async function readXlsxTable<Column extends string>(
     const sheetNames = tableSheets.map((sheet) => sheet.name).join(', ');
     throw new InputError(`${filePath} has the table on several sheets (${sheetNames}). Keep it on one.`);
   }
-  return createTable(filePath, (tableSheets[0] ?? sheets[0])?.cellRows ?? [], layout);
+  const { rows, problems } = createTable(filePath, (tableSheets[0] ?? sheets[0])?.cellRows ?? [], layout);
+  return { rows, problems: [...problems, ...findErrorCells(filePath)] };
 }
 
 async function readSheets(filePath: string): Promise<Sheet[]> {

@@ -5,9 +5,11 @@ import type { Provider } from '@/domain/provider';
 import { groupItems } from '../collections';
 import type { LoadedCountry } from '../load-country';
 import type { LoadedSource } from '../load-source';
-import { collectProviders, type ComparableProvider } from '../output/read-previous-providers';
+import { collectProviders } from '../output/read-previous-providers';
 import { formatProblem } from '../problem';
 import type { Comparison } from './compare-providers';
+import { formatComparison } from './format-comparison';
+import { formatSection } from './format-section';
 
 /** `comparison` is null for a first build. */
 export type CountryReport = LoadedCountry & { comparison: Comparison | null };
@@ -43,10 +45,6 @@ function formatCountry(report: CountryReport, maxChangeCount: number): string[] 
   ];
 }
 
-function formatSection(title: string, lines: string[]): string[] {
-  return lines.length === 0 ? [] : ['', `${title}:`, ...lines.map((line) => `  ${line}`)];
-}
-
 function formatSource({ filePath, providers, dataSource }: LoadedSource): string {
   return `${filePath}: ${dataSource ? `${providers.length} providers, dated ${dataSource.dataDate}` : 'no providers'}`;
 }
@@ -78,14 +76,17 @@ function formatTypeTable({ country, districts }: Directory, providers: Provider[
 
 function formatEmptyDistricts({ districts }: Directory): string[] {
   return HELP_TYPES.flatMap((helpType) => {
-    const emptyNames = districts
+    const emptyDistrictNames = districts
       .filter((district) => district.providerCounts[helpType] === 0)
       .map(({ name }) => name);
-    const otherNames = districts.map(({ name }) => name).filter((name) => !emptyNames.includes(name));
-    if (emptyNames.length === 0) return [];
-    if (otherNames.length === 0) return [`${helpType}: all`];
-    if (otherNames.length < emptyNames.length) return [`${helpType}: all except ${otherNames.join(', ')}`];
-    return [`${helpType}: ${emptyNames.join(', ')}`];
+    const coveredDistrictNames = districts
+      .map(({ name }) => name)
+      .filter((name) => !emptyDistrictNames.includes(name));
+    if (emptyDistrictNames.length === 0) return [];
+    if (coveredDistrictNames.length === 0) return [`${helpType}: all`];
+    if (coveredDistrictNames.length < emptyDistrictNames.length)
+      return [`${helpType}: all except ${coveredDistrictNames.join(', ')}`];
+    return [`${helpType}: ${emptyDistrictNames.join(', ')}`];
   });
 }
 
@@ -96,27 +97,4 @@ export function formatUnmappedTypes({
   return [...groupItems(unmappedTypes, (serviceType) => [serviceType])]
     .sort(([, left], [, right]) => right.length - left.length)
     .map(([serviceType, rows]) => `${filePath}: ${JSON.stringify(serviceType)}: ${rows.length} not mapped`);
-}
-
-function formatComparison(comparison: Comparison | null, maxChangeCount: number): string[] {
-  if (!comparison) return ['', 'No previous build to compare with.'];
-
-  const { added, changed, removed } = comparison;
-  const formatProvider = ({ id, name }: ComparableProvider): string => `${id} ${name}`;
-  const formatChange = ({ provider, previousProvider, fields }: Comparison['changed'][number]): string => {
-    const phoneChange = `phones ${JSON.stringify(previousProvider.phones)} -> ${JSON.stringify(provider.phones)}`;
-    return `${formatProvider(provider)}: ${fields.map((field) => (field === 'phones' ? phoneChange : field)).join(', ')}`;
-  };
-  const truncateLines = (lines: string[]): string[] =>
-    lines.length > maxChangeCount
-      ? [...lines.slice(0, maxChangeCount), `and ${lines.length - maxChangeCount} more`]
-      : lines;
-
-  return [
-    '',
-    `Since the previous build: ${added.length} added, ${changed.length} changed, ${removed.length} removed.`,
-    ...formatSection('Added', truncateLines(added.map(formatProvider))),
-    ...formatSection('Changed', truncateLines(changed.map(formatChange))),
-    ...formatSection('Removed', truncateLines(removed.map(formatProvider))),
-  ];
 }

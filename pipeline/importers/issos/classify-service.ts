@@ -5,7 +5,7 @@ import { normalizeSearchText } from '@/domain/text-match';
 import { splitList } from '../../normalizers/text';
 
 // The keys and patterns of this module match search keys: lower case, without diacritics or punctuation.
-const HELP_TYPES_BY_KIND = new Map<string, HelpType>([
+const HELP_TYPES_BY_SERVICE_TYPE = new Map<string, HelpType>([
   ['odlahcovacia sluzba', 'respite'],
   ['zariadenie opatrovatelskej sluzby', 'respite'],
   ['sprostredkovanie osobnej asistencie', 'personal_assistance'],
@@ -16,12 +16,12 @@ const HELP_TYPES_BY_KIND = new Map<string, HelpType>([
   ['poziciavanie pomocok', 'aid_rental'],
   ['zariadenie pre seniorov', 'senior_home'],
 ]);
-const SPECIALISED_FACILITY_KIND = 'specializovane zariadenie';
-const SPECIALISED_HELP_TYPES_BY_FORM = new Map<ServiceForm, HelpType>([
+const SPECIALIZED_FACILITY_SERVICE_TYPE = 'specializovane zariadenie';
+const SPECIALIZED_HELP_TYPES_BY_FORM = new Map<ServiceForm, HelpType>([
   ['outpatient', 'day_centre'],
   ['residential', 'special_regime_home'],
 ]);
-const COUNSELLING_KIND = /\bsocialne poradenstvo\b/;
+const COUNSELLING_SERVICE_TYPE = /\bsocialne poradenstvo\b/;
 
 const FORM_PATTERNS = new Map<ServiceForm, RegExp>([
   ['in_home', /terenn/],
@@ -61,20 +61,20 @@ export function parseAgeGroups(text: string): AgeGroup[] {
 }
 
 export function getHelpTypes(
-  kind: string,
+  serviceType: string,
   serviceForms: ServiceForm[],
   targetGroups: TargetGroup[],
 ): HelpType[] {
-  const kindKey = normalizeSearchText(kind);
-  if (kindKey === SPECIALISED_FACILITY_KIND) {
-    return serviceForms.flatMap((form) => SPECIALISED_HELP_TYPES_BY_FORM.get(form) ?? []);
+  const serviceTypeKey = normalizeSearchText(serviceType);
+  if (serviceTypeKey === SPECIALIZED_FACILITY_SERVICE_TYPE) {
+    return serviceForms.flatMap((form) => SPECIALIZED_HELP_TYPES_BY_FORM.get(form) ?? []);
   }
-  if (COUNSELLING_KIND.test(kindKey)) {
+  if (COUNSELLING_SERVICE_TYPE.test(serviceTypeKey)) {
     return targetGroups.includes('seniors') || targetGroups.includes('disability')
       ? ['carer_counselling']
       : [];
   }
-  const helpType = HELP_TYPES_BY_KIND.get(kindKey);
+  const helpType = HELP_TYPES_BY_SERVICE_TYPE.get(serviceTypeKey);
   return helpType ? [helpType] : [];
 }
 

@@ -63,7 +63,7 @@ test.each<[IssosRow, string[]]>([
   expect(providers.flatMap((provider) => provider.types)).toEqual(expected);
 });
 
-test('lists the kind of each unmapped row', async () => {
+test('lists the service type of each unmapped row', async () => {
   const { unmappedTypes } = await importRows({ Druh: 'útulok' });
 
   expect(unmappedTypes).toEqual(['útulok']);

@@ -31,8 +31,8 @@ export function readSites(service: JsonNode, isHome: boolean, context: SiteConte
   if (isHome || facilitySites.some((site) => site.address.district !== '')) return facilitySites;
 
   // The contact address may be that of a facility that is confidential or has closed.
-  const hasWithheldFacility = facilitySites.length < facilities.length;
-  const contactAddresses = hasWithheldFacility ? [] : service.getMember('kontaktniAdresy').getItems();
+  const hasExcludedFacility = facilitySites.length < facilities.length;
+  const contactAddresses = hasExcludedFacility ? [] : service.getMember('kontaktniAdresy').getItems();
   if (contactAddresses.length === 0) return facilitySites;
   return contactAddresses.map((node) => ({
     ...readSite(node, context),
@@ -56,6 +56,8 @@ function readSite(node: JsonNode, { municipalitiesById, districtIdsByMpsvId }: S
 
   const municipalityId = readText('obec', 'id');
   const municipality = municipalitiesById.get(municipalityId);
+  if (municipalityId && !municipality)
+    addressNode.reportValue(municipalityId, 'not a municipality of obce.json');
   const houseNumber = [readText('cisloDomovni'), readText('cisloOrientacni')].filter(Boolean).join('/');
   return {
     name: node.getMember('nazev').parseOptional(TextSchema),
@@ -63,9 +65,7 @@ function readSite(node: JsonNode, { municipalitiesById, districtIdsByMpsvId }: S
       street: formatCzechStreet(readText('ulice', 'nazev'), houseNumber),
       postal_code: readText('psc'),
       town: municipality?.name ?? '',
-      // An id that resolves to nothing is passed on, so that the report shows it.
-      district:
-        municipality?.districtId ?? districtIdsByMpsvId.get(readText('okres', 'id')) ?? municipalityId,
+      district: municipality?.districtId ?? districtIdsByMpsvId.get(readText('okres', 'id')) ?? '',
     },
     location: addressNode.location,
   };

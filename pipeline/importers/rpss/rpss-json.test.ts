@@ -53,8 +53,13 @@ test('omits the names of staff', async () => {
   expect(JSON.stringify(providers)).not.toContain('Zaměstnaná');
 });
 
-test("uses the organisation's phone when the service has none", async () => {
-  const { providers } = await importService({ telefony: null });
+test.each([
+  { telefony: null },
+  { telefony: [null] },
+  { telefony: [{ telefon: '-' }] },
+  { telefony: [{ telefon: '200 000 001', poznamka: 'FAX' }] },
+])("uses the organisation's phone when the service has %j", async (overrides) => {
+  const { providers } = await importService(overrides);
 
   expect(providers[0]?.phones).toEqual(['+420200000009']);
 });
@@ -100,6 +105,22 @@ test('finds the district of a Praha facility through its municipality', async ()
   const { providers } = await importService({ zarizeni: [createRpssFacility({ adresa: address })] });
 
   expect(providers[0]?.districtIds).toEqual(['CZ0100']);
+});
+
+test('reports a municipality that obce.json lacks', async () => {
+  const address = createRpssAddress({ obec: { id: 'Obec/3' } });
+
+  const { problems } = await importService({
+    zarizeni: [createRpssFacility({ adresa: address }), createRpssFacility()],
+  });
+
+  expect(problems[0]).toMatchObject({ value: 'Obec/3', reason: 'not a municipality of obce.json' });
+});
+
+test('reads a phone that has no note', async () => {
+  const { providers } = await importService({ telefony: [{ telefon: 200000002 }] });
+
+  expect(providers[0]?.phones).toEqual(['+420200000002']);
 });
 
 test.each([

@@ -17,6 +17,7 @@ import {
   type ServiceType,
   TARGET_GROUPS_BY_CODE,
 } from './code-lists';
+import { readContacts } from './read-contacts';
 import { readForms } from './read-forms';
 import { readMunicipalitiesById } from './read-municipalities';
 import { hasEnded, type PublishedSite, readSites } from './read-sites';
@@ -77,35 +78,29 @@ function findServiceType(service: JsonNode, typeCode: string): ServiceType | und
 
 function readServiceValues(service: JsonNode, { helpType, officialType }: ServiceType): SiteRecord['values'] {
   const identifier = service.getMember('identifikator').parseRequired(IdentifierSchema);
-  const organisation = service.getMember('poskytovatel');
-  const readContacts = (listKey: string, itemKey: string): string =>
-    readList(service.getMember(listKey), itemKey, TextSchema).join('; ') ||
-    readList(organisation.getMember(listKey), itemKey, TextSchema).join('; ');
-  const ageCodes = readList(service.getMember('vekoveSkupiny'), 'vekovaSkupina', CodeSchema);
+  const ageCodes = readCodes(service.getMember('vekoveSkupiny'), 'vekovaSkupina');
 
   return {
     id: `cz-rpss-${identifier}`,
     registry_id: identifier,
     help_types: helpType,
     official_type: officialType,
-    organisation: organisation.getMember('nazev').parseOptional(TextSchema) ?? '',
-    phones: readContacts('telefony', 'telefon'),
-    emails: readContacts('emaily', 'email'),
-    web: readContacts('weby', 'web'),
+    organisation: service.getMember('poskytovatel').getMember('nazev').parseOptional(TextSchema) ?? '',
     target_groups: readTargetGroups(service).join(';'),
     age_groups: ageCodes.flatMap((code) => AGE_GROUPS_BY_CODE.get(code) ?? []).join(';'),
+    ...readContacts(service),
     ...readForms(service),
   };
 }
 
 function readTargetGroups(service: JsonNode): TargetGroup[] {
-  const codes = readList(service.getMember('ciloveSkupiny'), 'cilovaSkupina', CodeSchema);
+  const codes = readCodes(service.getMember('ciloveSkupiny'), 'cilovaSkupina');
   return codes.flatMap((code) => TARGET_GROUPS_BY_CODE.get(code) ?? []);
 }
 
 /** Reads the member `itemKey` of each element. An element without that member is reported. */
-function readList(list: JsonNode, itemKey: string, schema: v.GenericSchema<unknown, string>): string[] {
-  const itemSchema = v.object({ [itemKey]: v.nullable(schema) });
+function readCodes(list: JsonNode, itemKey: string): string[] {
+  const itemSchema = v.object({ [itemKey]: v.nullable(CodeSchema) });
   return list.getItems().flatMap((item) => item.parseOptional(itemSchema)?.[itemKey] || []);
 }
 
