@@ -1,7 +1,7 @@
 import { createSavedItem } from '@test/create-saved-item';
-import { createFakeStorage } from '@test/fake-storage';
+import { createFakeStorage, createUserData } from '@test/fake-storage';
 
-import { getSavedItemKey } from './records';
+import { getSavedItemKey, SETTINGS_KEY } from './records';
 import { createUserDataRepository } from './user-data-repository';
 
 describe('records that take several reads', () => {
@@ -27,4 +27,15 @@ describe('records that take several reads', () => {
   test('report a newer version in the last read', async () => {
     expect(await readRecords({ [lastKey]: '{"version":2}' })).toEqual({ status: 'newer_version' });
   });
+});
+
+test('a write after a failed one forces the storage to flush its manifest', async () => {
+  const storage = createFakeStorage();
+  const multiSet = jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+  const repository = createUserDataRepository(storage);
+  await expect(repository.writeRecords([SETTINGS_KEY], createUserData())).rejects.toThrow('Disk full');
+
+  await repository.writeRecords([SETTINGS_KEY], createUserData());
+
+  expect(multiSet).toHaveBeenLastCalledWith([['opora/flush', '']]);
 });

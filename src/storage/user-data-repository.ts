@@ -15,6 +15,8 @@ import {
 /** Validating this many saved items takes less than half a frame on Hermes. */
 const READ_BATCH_SIZE = 40;
 
+const FLUSH_KEY = `${KEY_PREFIX}flush`;
+
 /** The only caller of the key-value storage. Each method rejects when the storage does. */
 export type UserDataRepository = {
   readRecords: () => Promise<ParsedRecords>;
@@ -25,6 +27,7 @@ export type UserDataRepository = {
 
 export function createUserDataRepository(storage: KeyValueStorage): UserDataRepository {
   let pendingQuarantineEntries: StorageEntry[] = [];
+  let hasUnfinishedWrite = false;
 
   async function readInBatches(keys: string[]): Promise<ParsedRecords> {
     let userData = EMPTY_USER_DATA;
@@ -87,5 +90,24 @@ export function createUserDataRepository(storage: KeyValueStorage): UserDataRepo
     pendingQuarantineEntries = [];
   }
 
-  return { readRecords, writeRecords, deleteAllRecords };
+  /**
+   * After a failed write, AsyncStorage on iOS has already changed its in-memory manifest, so a retry succeeds
+   * without writing the manifest to disk. Setting and removing a key forces that write.
+   */
+  async function runDurably(operation: () => Promise<void>): Promise<void> {
+    const isRetry = hasUnfinishedWrite;
+    hasUnfinishedWrite = true;
+    await operation();
+    if (isRetry) {
+      await storage.multiSet([[FLUSH_KEY, '']]);
+      await storage.multiRemove([FLUSH_KEY]);
+    }
+    hasUnfinishedWrite = false;
+  }
+
+  return {
+    readRecords,
+    writeRecords: (keys, userData) => runDurably(() => writeRecords(keys, userData)),
+    deleteAllRecords: () => runDurably(deleteAllRecords),
+  };
 }
