@@ -28,6 +28,7 @@ function createPlatformProject(platform, testMatch) {
 module.exports = {
   // The first renderRouter call of a worker takes 15 s or more with a cold transform cache.
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,

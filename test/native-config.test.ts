@@ -114,6 +114,12 @@ describe('Android', () => {
     );
   });
 
+  test('a change of the system font size does not recreate the activity', () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow({ manifest: mainManifest });
+
+    expect(activity.$['android:configChanges']).toContain('fontScale');
+  });
+
   test('the database may grow to 64 MB', () => {
     expect(readOutputFile('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=64$/m);
   });

@@ -29,11 +29,23 @@ test('a second export with the same name shares the new text', async () => {
 
 test('a picked file has a size even when the picker reports none', async () => {
   jest.mocked(getDocumentAsync).mockImplementation(async () => {
-    const { uri } = createCacheFile('DocumentPicker', 'text');
+    const { uri } = createCacheFile('Inbox', 'text');
     return { canceled: false, assets: [{ uri, name: 'backup.json', lastModified: 0 }] };
   });
 
   expect(await pickFile()).toMatchObject({ name: 'backup.json', sizeInBytes: 4 });
+});
+
+test("deleteTemporaryFiles leaves no copy of a picked file in the system's inbox", async () => {
+  const { uri } = createCacheFile('Inbox', 'text');
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri, name: 'backup.json', lastModified: 0 }] });
+  await pickFile();
+
+  await deleteTemporaryFiles();
+
+  expect(new File(uri).exists).toBe(false);
 });
 
 test('a cancelled picker yields null', async () => {

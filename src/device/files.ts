@@ -21,12 +21,20 @@ export async function shareFile({ name, mimeType, text }: SharedFile): Promise<v
 
 export async function pickFile(): Promise<PickedFile | null> {
   deleteCacheSubdirectory(PICKER_DIRECTORY_NAME);
+  // iOS makes a temporary copy of its own. It is moved, so that deleteTemporaryFiles leaves no copy behind.
+  const hasSystemCopy = Platform.OS === 'ios';
   // Mail and messaging apps change the MIME type of an attachment, so a filter could hide a valid file.
-  const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: !hasSystemCopy });
   const asset = result.assets?.[0];
   if (!asset) return null;
 
   const file = asset.file ?? new File(asset.uri);
+  if (hasSystemCopy && file instanceof File) {
+    const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+    directory.create();
+    await file.move(directory);
+  }
+
   // `asset.size` is missing where an Android document provider does not report it.
   return { name: asset.name, sizeInBytes: file.size, readText: () => file.text() };
 }

@@ -51,6 +51,12 @@ test.each(['canOpenUrl', 'openUrl'])('shows the number when %s rejects', async (
   expect(screen.getByText('+420 200 000 001')).toBeOnTheScreen();
 });
 
+test('a rejected call is not reported as missing telephony', async () => {
+  await pressAction(/^Zavolat/, createFakeDevice({ openUrl: rejectCall }));
+
+  expect(screen.getByRole('heading', { name: 'Hovor se neuskutečnil' })).toBeOnTheScreen();
+});
+
 test('says so when the clipboard fails too', async () => {
   await pressAction(/^Zavolat/, createFakeDevice({ hasTelephony: false, copyText: rejectCall }));
 

@@ -9,44 +9,65 @@ export type CopyFallback = {
   action: 'call' | 'email' | 'web' | 'map' | 'share';
   value: string;
   isCopied: boolean;
+  /** A rejection does not prove that the action is unsupported: iOS also rejects a cancelled call prompt. */
+  cause: 'unsupported' | 'rejected';
 };
 
 export const ShowCopyFallbackContext = createContext<((fallback: CopyFallback) => void) | null>(null);
 
+/** Resolves to false where it fell back to copying. It never rejects. */
+type ExternalAction = (value: string) => Promise<boolean>;
+
 type ExternalActions = Record<
   'callPhone' | 'sendEmail' | 'openWeb' | 'openMap' | 'shareText',
-  (value: string) => Promise<void>
+  ExternalAction
 >;
 
-/** The only way in which screens open another app. No action rejects: each falls back to copying. */
-export function useExternalActions(): ExternalActions {
+/**
+ * The only way in which screens open another app. A fallback shows the app-wide dialog. A caller inside a dialog
+ * passes `onFallback` instead, because iOS presents only one modal at a time.
+ */
+export function useExternalActions(onFallback?: (fallback: CopyFallback) => void): ExternalActions {
   const { device } = useDependencies();
-  const showCopyFallback = use(ShowCopyFallbackContext);
-  if (!showCopyFallback) throw new Error('useExternalActions requires a ShowCopyFallbackContext ancestor');
+  const showDialog = use(ShowCopyFallbackContext);
+  if (!showDialog) throw new Error('useExternalActions requires a ShowCopyFallbackContext ancestor');
+  const showFallback = onFallback ?? showDialog;
 
-  const copyValue = async (action: CopyFallback['action'], value: string): Promise<void> => {
+  async function fallBackToCopy(failure: Omit<CopyFallback, 'isCopied'>): Promise<false> {
     try {
-      await device.copyText(value);
-      showCopyFallback({ action, value, isCopied: true });
+      await device.copyText(failure.value);
+      showFallback({ ...failure, isCopied: true });
     } catch {
-      showCopyFallback({ action, value, isCopied: false });
+      showFallback({ ...failure, isCopied: false });
     }
-  };
+    return false;
+  }
 
-  const openUrl = async (action: CopyFallback['action'], value: string, url: string): Promise<void> => {
+  async function openUrl(action: CopyFallback['action'], value: string, url: string): Promise<boolean> {
     try {
-      if (await device.canOpenUrl(url)) await device.openUrl(url);
-      else await copyValue(action, value);
+      if (!(await device.canOpenUrl(url))) return fallBackToCopy({ action, value, cause: 'unsupported' });
+
+      await device.openUrl(url);
+      return true;
     } catch {
-      await copyValue(action, value);
+      return fallBackToCopy({ action, value, cause: 'rejected' });
     }
-  };
+  }
+
+  async function shareText(text: string): Promise<boolean> {
+    try {
+      await device.shareText(text);
+      return true;
+    } catch {
+      return fallBackToCopy({ action: 'share', value: text, cause: 'rejected' });
+    }
+  }
 
   return {
     callPhone: (phone) => openUrl('call', phone, createPhoneUrl(phone)),
     sendEmail: (email) => openUrl('email', email, createEmailUrl(email)),
     openWeb: (url) => openUrl('web', url, url),
     openMap: (address) => openUrl('map', address, createMapUrl(address)),
-    shareText: (text) => device.shareText(text).catch(() => copyValue('share', text)),
+    shareText,
   };
 }

@@ -70,6 +70,10 @@ export function formatHelpsWith(t: TFunction, provider: Provider): string {
   return provider.types.map((helpType) => t(`helpTypes.${helpType}.description`)).join('\n');
 }
 
+export function formatCapacity(t: TFunction, { capacity }: Provider): string | null {
+  return capacity === null ? null : t('provider.bedCount', { count: capacity });
+}
+
 export function formatTargetGroups(t: TFunction, provider: Provider): string | null {
   const groups = TARGET_GROUPS.filter((group) => provider.targetGroups.includes(group));
   return provider.targetGroup ?? formatList(groups.map((group) => t(`provider.targetGroups.${group}`)));

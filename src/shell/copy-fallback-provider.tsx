@@ -28,6 +28,7 @@ function CopyFallbackDialog({
   action,
   value,
   isCopied,
+  cause,
   onDismiss,
 }: CopyFallback & { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +36,11 @@ function CopyFallbackDialog({
   return (
     <Dialog
       icon={action === 'call' ? PhoneSlashIcon : CopyIcon}
-      title={t(`shell.unavailable.${action}`)}
+      title={
+        action === 'call' && cause === 'rejected'
+          ? t('shell.callNotPlaced')
+          : t(`shell.unavailable.${action}`)
+      }
       message={isCopied ? t(`shell.copied.${action}`) : t('shell.copyFailed')}
       onDismiss={onDismiss}
     >

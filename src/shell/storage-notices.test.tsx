@@ -13,7 +13,7 @@ describe('a corrupt record', () => {
   test('is reported', async () => {
     await launchWithCorruptRecord();
 
-    expect(screen.getByText('Část údajů byla poškozená')).toBeOnTheScreen();
+    expect(screen.getByText('Část dat byla poškozená')).toBeOnTheScreen();
   });
 
   test('is not reported again on the next launch', async () => {
@@ -21,7 +21,7 @@ describe('a corrupt record', () => {
 
     await restartApp();
 
-    expect(screen.queryByText('Část údajů byla poškozená')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Část dat byla poškozená')).not.toBeOnTheScreen();
   });
 });
 

@@ -32,8 +32,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const selectedName = state.routes[state.index]?.name;
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View role="tablist" collapsable={false} style={styles.tabs}>
         {TABS.map(({ name, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'primary' : 'textMuted';

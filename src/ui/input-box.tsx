@@ -43,6 +43,8 @@ export function InputBox({
         <TextInput
           aria-label={label}
           allowFontScaling={false}
+          autoComplete="off"
+          disableFullscreenUI
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -20,7 +20,7 @@ export function RadioGroup<T>({ label, options, value, onChange }: RadioGroupPro
   const styles = useStyles();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

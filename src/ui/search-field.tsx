@@ -30,7 +30,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }: SearchFie
       onChangeText={onChangeText}
       autoFocus={autoFocus}
       autoCapitalize="none"
-      autoComplete="off"
+
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={MAX_QUERY_LENGTH}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Svg, Circle, G, Path, Rect } from 'react-native-svg';
 
 import { House, ILLUSTRATION_COLORS, Tree } from '@/components/illustration-parts';
@@ -19,7 +19,7 @@ export function WelcomeIllustration(): ReactNode {
   const fullWidthTransform = `scale(${viewBoxWidth / SCENE_WIDTH} 1)`;
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.illustration}>
       <Svg
         width={window.width}
         height={Math.floor(SCENE_HEIGHT * scale)}
@@ -47,3 +47,7 @@ export function WelcomeIllustration(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center' },
+});

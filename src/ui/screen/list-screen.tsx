@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { Dimensions, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../tokens';
@@ -56,7 +56,9 @@ export function ListScreen<T extends ListItem>({
 }
 
 function renderScrollView(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={SPACING.xxl} {...props} />;
+  // Leaves room for the first results between a filter field and the keyboard.
+  const bottomOffset = Dimensions.get('window').height / 4;
+  return <KeyboardAwareScrollView disableScrollOnKeyboardHide bottomOffset={bottomOffset} {...props} />;
 }
 
 function getItemKey(item: ListItem): string {

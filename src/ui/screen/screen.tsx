@@ -23,6 +23,7 @@ export function Screen({ hero, children, ...options }: ScreenProps): ReactNode {
   return (
     <ScreenFrame {...options} isScrolled={isScrolled}>
       <KeyboardAwareScrollView
+        disableScrollOnKeyboardHide
         bottomOffset={KEYBOARD_CLEARANCE}
         contentContainerStyle={styles.scrollContent}
         {...scrollProps}

@@ -11,27 +11,37 @@ import type { District } from '@/domain/district';
 import { isResidentialHelpType } from '@/domain/help-type';
 import type { Provider } from '@/domain/provider';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { formatAgeGroups, formatServiceForms, formatTargetGroups } from '@/i18n/format-provider';
+import {
+  formatAgeGroups,
+  formatCapacity,
+  formatServiceForms,
+  formatTargetGroups,
+} from '@/i18n/format-provider';
 import { Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/row-group';
 
 import { DetailRow } from './detail-row';
+import { HomeFacts } from './home-facts';
 
 export function ServiceDetails({ provider }: { provider: Provider }): ReactNode {
   const { t } = useTranslation();
   const { districts } = useDependencies().dataset.directories[provider.countryCode];
   const isHome = provider.types.some(isResidentialHelpType);
   const waitingNote = provider.waitingNote ?? (isHome ? t('provider.defaultWaitingNote') : null);
-  const capacity = provider.capacity === null ? null : t('provider.bedCount', { count: provider.capacity });
+  const targetGroups = formatTargetGroups(t, provider);
+  const ageGroups = formatAgeGroups(t, provider);
 
+  const serviceRows = [
+    { icon: HouseLineIcon, label: t('provider.fields.serviceForm'), value: formatServiceForms(t, provider) },
+    { icon: BedIcon, label: t('provider.fields.capacity'), value: formatCapacity(t, provider) },
+    { icon: UsersIcon, label: t('provider.fields.targetGroup'), value: targetGroups },
+  ];
   const rows = [
-    { icon: BedIcon, label: t('provider.fields.capacity'), value: capacity },
-    { icon: UsersIcon, label: t('provider.fields.targetGroup'), value: formatTargetGroups(t, provider) },
-    { icon: UserIcon, label: t('provider.fields.ageGroup'), value: formatAgeGroups(t, provider) },
+    ...(isHome ? [] : serviceRows),
     {
-      icon: HouseLineIcon,
-      label: t('provider.fields.serviceForm'),
-      value: isHome ? null : formatServiceForms(t, provider),
+      icon: UserIcon,
+      label: t('provider.fields.ageGroup'),
+      value: ageGroups === targetGroups ? null : ageGroups,
     },
     {
       icon: MapTrifoldIcon,
@@ -42,6 +52,7 @@ export function ServiceDetails({ provider }: { provider: Provider }): ReactNode 
 
   return (
     <>
+      {isHome && <HomeFacts provider={provider} />}
       {rows.some((row) => row.value !== null) && (
         <RowGroup>
           {rows.map(

@@ -47,7 +47,7 @@ export function TextList({ isOrdered, items }: { isOrdered: boolean; items: Text
   const markerStyle = isOrdered && { minWidth: SPACING.lg * textScale };
 
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" collapsable={false} style={styles.list}>
       {items.map((spans, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
           <Text aria-hidden={!isOrdered} variant="articleStrong" color="primary" style={markerStyle}>

@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 
 import { isResidentialHelpType } from '@/domain/help-type';
 import { formatDate } from '@/i18n/format-date';
-import { formatAgeGroups, formatServiceForms, formatTargetGroups } from '@/i18n/format-provider';
+import {
+  formatAgeGroups,
+  formatCapacity,
+  formatServiceForms,
+  formatTargetGroups,
+} from '@/i18n/format-provider';
 
 import { formatApplication, formatLastCallDate } from '../format-saved-item';
 import type { ResolvedItem } from '../resolved-item';
@@ -25,9 +30,7 @@ export function listAttributes(t: TFunction, items: ResolvedItem[]): Attribute[]
       t('saved.status.title'),
       ({ application }) => application && formatApplication(t, application),
     ),
-    createAttribute(t('provider.fields.capacity'), ({ provider: { capacity } }) =>
-      capacity === null ? null : t('provider.bedCount', { count: capacity }),
-    ),
+    createAttribute(t('provider.fields.capacity'), ({ provider }) => formatCapacity(t, provider)),
     createAttribute(t('provider.fields.address'), ({ provider }) => provider.addressText),
     createAttribute(t('provider.fields.targetGroup'), ({ provider }) => formatTargetGroups(t, provider)),
     createAttribute(t('provider.fields.ageGroup'), ({ provider }) => formatAgeGroups(t, provider)),

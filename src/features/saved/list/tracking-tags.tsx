@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isFollowUpDue } from '@/domain/follow-up';
+import { isResidentialHelpType } from '@/domain/help-type';
 import type { ApplicationStatus, SavedItem } from '@/domain/saved-item';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { Tone } from '@/ui/colors';
@@ -36,6 +37,9 @@ export function TrackingTags({ item, onPress }: { item: SavedItem; onPress: () =
   if (followUpDate) {
     const tone = isFollowUpDue(followUpDate, now) ? 'warning' : 'neutral';
     tags.push({ label: formatFollowUp(t, followUpDate, now), tone });
+  }
+  if (tags.length === 0 && item.provider.types.some(isResidentialHelpType)) {
+    tags.push({ label: t('saved.tracking.title'), tone: 'neutral' });
   }
   if (tags.length === 0) return null;
 

@@ -3,6 +3,7 @@ import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CopyFallback } from '@/hooks/use-external-actions';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { CheckboxRow } from '@/ui/checkbox-row';
@@ -20,24 +21,29 @@ type ShareDialogProps = { scope: 'provider' | 'list'; items: ResolvedItem[]; onC
 export function ShareDialog({ scope, items, onClose }: ShareDialogProps): ReactNode {
   const { t } = useTranslation();
   const [isPersonalDataIncluded, setIsPersonalDataIncluded] = useState(false);
-  const [status, setStatus] = useState<'idle' | 'pending' | 'print_failed'>('idle');
-  const { shareItems, printItems } = useShareActions({ isPersonalDataIncluded });
-  const errorMessage = status === 'print_failed' ? t('saved.share.printFailed') : null;
+  const [isPrinting, setIsPrinting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { shareItems, printItems } = useShareActions({ isPersonalDataIncluded, onFallback: handleFallback });
   useAnnouncement(errorMessage);
 
+  function handleFallback({ isCopied }: CopyFallback): void {
+    const failureText = `${t('shell.unavailable.share')}.`;
+    setErrorMessage(isCopied ? `${failureText} ${t('shell.copied.share')}` : failureText);
+  }
+
+  // The button stays enabled, because iOS never settles a share that is cancelled inside the chosen app.
   async function handleShare(): Promise<void> {
-    setStatus('pending');
-    await shareItems(items);
-    onClose();
+    if (await shareItems(items)) onClose();
   }
 
   async function handlePrint(): Promise<void> {
-    setStatus('pending');
+    setIsPrinting(true);
     try {
       await printItems(items);
       onClose();
     } catch {
-      setStatus('print_failed');
+      setIsPrinting(false);
+      setErrorMessage(t('saved.share.printFailed'));
     }
   }
 
@@ -60,7 +66,7 @@ export function ShareDialog({ scope, items, onClose }: ShareDialogProps): ReactN
       <Button
         icon={ShareNetworkIcon}
         label={t('saved.share.send')}
-        isDisabled={status === 'pending'}
+
         onPress={handleShare}
       />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
@@ -69,7 +75,7 @@ export function ShareDialog({ scope, items, onClose }: ShareDialogProps): ReactN
           variant="tonal"
           icon={PrinterIcon}
           label={t('saved.share.print')}
-          isDisabled={status === 'pending'}
+          isDisabled={isPrinting}
           onPress={handlePrint}
         />
       )}

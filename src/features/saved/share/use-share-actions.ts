@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '@/hooks/use-dependencies';
-import { useExternalActions } from '@/hooks/use-external-actions';
+import { useExternalActions, type CopyFallback } from '@/hooks/use-external-actions';
 
 import type { ResolvedItem } from '../resolved-item';
 import { renderHtml } from './render-html';
@@ -9,19 +9,18 @@ import { renderText } from './render-text';
 import { buildDocument, type SharedDocument } from './shared-document';
 
 type ShareActions = {
-  shareItems: (items: ResolvedItem[]) => Promise<void>;
+  /** Resolves to false where it fell back to copying. */
+  shareItems: (items: ResolvedItem[]) => Promise<boolean>;
   /** Rejects if printing fails, but not if the user cancels it. */
   printItems: (items: ResolvedItem[]) => Promise<void>;
 };
 
-export function useShareActions({
-  isPersonalDataIncluded,
-}: {
-  isPersonalDataIncluded: boolean;
-}): ShareActions {
+type ShareOptions = { isPersonalDataIncluded: boolean; onFallback?: (fallback: CopyFallback) => void };
+
+export function useShareActions({ isPersonalDataIncluded, onFallback }: ShareOptions): ShareActions {
   const { t, i18n } = useTranslation();
   const { dataset, device } = useDependencies();
-  const { shareText } = useExternalActions();
+  const { shareText } = useExternalActions(onFallback);
 
   function createDocument(items: ResolvedItem[]): SharedDocument {
     const now = device.getCurrentTime();

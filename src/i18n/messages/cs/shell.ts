@@ -6,22 +6,22 @@ export const shell = {
     message: 'Tuto obrazovku se nepodařilo zobrazit. Vaše uložené služby a poznámky zůstávají v telefonu.',
   },
   read_failed: {
-    title: 'Vaše údaje se nepodařilo načíst',
+    title: 'Vaše data se nepodařilo načíst',
     message: 'Nic jsme nesmazali ani nepřepsali. Zkuste to znovu, případně restartujte telefon.',
   },
   newer_version: {
     title: 'Aktualizujte prosím aplikaci',
-    message:
-      'Vaše údaje uložila novější verze Opory. Zůstávají beze změny a po aktualizaci se znovu otevřou.',
+    message: 'Vaše data uložila novější verze Opory. Zůstávají beze změny a po aktualizaci se znovu otevřou.',
   },
   corruption: {
-    title: 'Část údajů byla poškozená',
+    title: 'Část dat byla poškozená',
     message:
       'Některý uložený záznam nešel přečíst. Všechno ostatní zůstalo. Zkontrolujte prosím uložené služby a nastavení.',
   },
   removed: 'Odebráno z uložených',
   undo: 'Vrátit',
   writeFailed: 'Změny se neuložily. Uvolněte místo v telefonu.',
+  callNotPlaced: 'Hovor se neuskutečnil',
   unavailable: {
     call: 'Volání není na tomto zařízení dostupné',
     email: 'E-mail se nepodařilo otevřít',

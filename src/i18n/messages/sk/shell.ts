@@ -25,6 +25,7 @@ export const shell: Translation<typeof cs.shell> = {
   removed: 'Odobraté z uložených',
   undo: 'Vrátiť',
   writeFailed: 'Zmeny sa neuložili. Uvoľnite miesto v telefóne.',
+  callNotPlaced: 'Hovor sa neuskutočnil',
   unavailable: {
     call: 'Volanie nie je na tomto zariadení dostupné',
     email: 'E-mail sa nepodarilo otvoriť',
