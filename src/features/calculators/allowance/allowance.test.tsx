@@ -13,7 +13,7 @@ describe('in Czechia', () => {
   }
 
   test.each([
-    [2, 'Označeno: 2 z 10 potřeb, Počítáme od 3 potřeb'],
+    [2, 'Označeno: 2 z 10 potřeb, Odhad až od 3 potřeb'],
     [5, 'Odhad: II. stupeň (5 z 10 potřeb), 5 400 Kč měsíčně'],
     [9, 'Odhad: IV. stupeň (9 z 10 potřeb), 27 000 Kč měsíčně'],
   ])('%i needs give "%s"', async (needCount, name) => {

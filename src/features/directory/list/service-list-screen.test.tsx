@@ -67,7 +67,7 @@ describe('filters', () => {
 
     await user.press(screen.getByRole('checkbox', { name: 'Děti' }));
 
-    expect(screen.getByRole('heading', { name: 'Možná pomohou také' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Možná pomohou i tyto' })).toBeOnTheScreen();
   });
 
   test('can be cleared when nothing matches', async () => {

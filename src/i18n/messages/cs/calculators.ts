@@ -1,5 +1,4 @@
 export const calculators = {
-  title: 'Kalkulačky',
   names: {
     allowance: { CZ: 'Příspěvek na péči', SK: 'Příspěvek při odkázanosti' },
     'leave-income': { CZ: 'Ošetřovné', SK: 'Ošetřovné' },
@@ -40,7 +39,8 @@ export const calculators = {
     recipient: 'Věk blízkého',
     recipients: { adult: 'Dospělý', child: 'Dítě do 18 let' },
     instructions: {
-      adult: 'Označte každou oblast, kde dlouhodobě potřebuje pomoc nebo dohled aspoň s jednou činností.',
+      adult:
+        'Označte každou oblast, kde aspoň při jedné činnosti dlouhodobě potřebuje každodenní pomoc nebo dohled.',
       child: 'U dítěte od 1 roku označte jen to, v čem potřebuje výrazně víc péče než zdraví vrstevníci.',
     },
     needs: {
@@ -69,12 +69,12 @@ export const calculators = {
     terminalState: 'terminální stav',
     summary: 'Odhad: {{degree}} ({{reason}})',
     summaryWithoutDegree: 'Označeno: {{needs}}',
-    threshold: 'Počítáme od {{minCount}} potřeb',
+    threshold: 'Odhad až od {{minCount}} potřeb',
     needsRow: 'Bez pomoci nezvládne',
     degreeRow: 'Odhadovaný stupeň závislosti',
     amountRow: 'Příspěvek měsíčně',
     belowThresholdNote:
-      'První stupeň začíná na {{minCount}} potřebách. Rodiny svou pomoc často podcení: počítá se i to, že blízký sám nepozná, co je třeba udělat. Požádat můžete i tak.',
+      'První stupeň se přiznává od {{minCount}} nezvládaných potřeb. Rodiny svou pomoc často podcení: počítá se i to, že blízký sám nepozná, co je třeba udělat. Požádat můžete i tak.',
     decisionNote: 'Příspěvek patří blízkému a nezávisí na příjmu. O stupni rozhodne Úřad práce.',
     residentialNote: 'V pobytové službě je příspěvek ve IV. stupni nižší než doma.',
     terminalNote:
@@ -168,15 +168,15 @@ export const calculators = {
     totalRow_few: 'Celkem za {{count}} dny',
     totalRow_other: 'Celkem za {{count}} dní',
     methodNotes: {
-      CZ: 'Zákon započítává jen část mzdy, u vyšších mezd menší. Přesnou částku určí správa sociálního zabezpečení.',
+      CZ: 'Započítává se jen část mzdy a vyšší mzdy se krátí víc. Přesnou částku určí správa sociálního zabezpečení.',
       SK: 'Součet se zaokrouhluje nahoru na deset centů. Přesnou částku určí Sociální pojišťovna.',
     },
-    cappedNote: 'Mzda dosáhla zákonného stropu, takže vyšší už dávka nebude.',
+    cappedNote: 'Mzda dosáhla zákonného stropu, takže dávka už vyšší nebude.',
     insuranceNote:
       'Počítáme s nemocenským pojištěním po celý rok. Při podnikání, práci na dohodu nebo po delší nemoci se může výsledek lišit.',
     nextStep: {
-      CZ: 'Požádejte lékaře o potvrzení a dejte vědět zaměstnavateli. O potvrzení pro dlouhodobé ošetřovné požádejte v nemocnici nejpozději do 8 dnů po propuštění.',
-      SK: 'Požádejte lékaře o potvrzení a dejte vědět zaměstnavateli. Dlouhodobé ošetřovné musí lékař v nemocnici potvrdit nejpozději v den propuštění.',
+      CZ: 'Požádejte lékaře o potvrzení a dejte vědět zaměstnavateli. Navazuje-li dlouhodobé ošetřovné na pobyt v nemocnici, požádejte tam o potvrzení nejpozději do 8 dnů po propuštění.',
+      SK: 'Požádejte lékaře o potvrzení a dejte vědět zaměstnavateli. Navazuje-li dlouhodobé ošetřovné na pobyt v nemocnici, musí ho tamní lékař potvrdit nejpozději v den propuštění.',
     },
   },
   homeCost: {
@@ -228,7 +228,7 @@ export const calculators = {
     property: {
       title: 'Blízký má majetek nebo úspory',
       subtitle:
-        'Majetek nad {{propertyLimit}}, úspory nad {{savingsLimit}} nebo nemovitost prodaná v předchozích 5 letech. Nepočítá se byt, kde žije manžel či manželka, děti nebo rodiče.',
+        'Majetek nad {{propertyLimit}}, úspory nad {{savingsLimit}} nebo nemovitost prodaná v předchozích 5 kalendářních letech. Nepočítá se byt, kde žije manžel či manželka, děti nebo rodiče.',
     },
     childIncome: 'Čistý příjem dospělého dítěte za měsíc',
     childIncomeHint: 'Nepovinné. Odhadneme, kolik by nejvýše doplácelo.',
@@ -236,14 +236,14 @@ export const calculators = {
     childPaymentRow: 'Z toho dítě doplatí nejvýše',
     debtRow: 'Zůstane jako dluh blízkého',
     marriedNote:
-      'U manželů se příjmy sčítají a dělí počtem osob a zákon chrání i příjem toho, kdo zůstává doma. To náš odhad neumí.',
+      'U manželů se příjmy sčítají a dělí počtem osob a zákon chrání i příjem toho, kdo zůstává doma. S tím náš odhad nepočítá.',
     protectionNote:
-      'Z příjmu je chráněno {{amount}} měsíčně. Neplatí to, pokud blízký hradí plné náklady nebo prohlásí, že má dost prostředků. Přihlíží se i k nemovitosti darované v předchozích 5 letech.',
+      'Z příjmu je chráněno {{amount}} měsíčně. Neplatí to, pokud blízký hradí plné náklady nebo prohlásí, že má dost prostředků. Přihlíží se i k nemovitosti darované v předchozích 5 kalendářních letech.',
     unprotectedNote:
       'V tomto případě zákon žádný zůstatek příjmu nezaručuje. Počítejte s celou cenou, i z úspor nebo majetku, a zeptejte se, kdo by doplácel zbytek.',
     childDutyNote:
-      'Chybějící část přechází ze zákona na dospělé děti a po nich na rodiče. Rozhoduje o tom obec nebo kraj.',
+      'Chybějící část přechází ze zákona na dospělé děti, které se dokážou samy živit, a po nich na rodiče. Rozhoduje o tom obec nebo kraj.',
     onlyChildNote:
-      'Počítáme s jediným dítětem, které žije samo a nemá započítaný majetek. Z příjmu má chráněno {{amount}}. Pro dělení mezi sourozence zákon vzorec nemá.',
+      'Počítáme s jediným dítětem, které žije samo a nemá započítaný majetek. Z příjmu má chráněno {{amount}}. Jak si částku rozdělí sourozenci, zákon přesně neurčuje.',
   },
 } as const;

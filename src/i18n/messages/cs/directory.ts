@@ -18,11 +18,11 @@ export const directory = {
     residential: 'S pobytem',
   },
   unconfirmed: {
-    title: 'Možná pomohou také',
+    title: 'Možná pomohou i tyto',
     message: 'Registr u nich tento údaj neuvádí. Zeptejte se přímo.',
   },
   noMatch: {
-    title: 'Tomu tady nic neodpovídá',
+    title: 'Nic takového tu nemáme',
     message: 'Zkuste kratší název nebo méně filtrů.',
     action: 'Zrušit filtry',
   },

@@ -46,7 +46,7 @@ export const saved = {
   followUp: {
     title: 'Kdy se znovu ozvat',
     intervals: { week: 'Za týden', month: 'Za měsíc', three_months: 'Za 3 měsíce' },
-    hint: 'V ten den uvidíte připomínku na úvodní obrazovce. Oznámení neposíláme.',
+    hint: 'V ten den uvidíte připomínku na obrazovce Domů. Oznámení neposíláme.',
     planned: 'Ozvat se {{date}}',
     due: 'Je čas se ozvat (od\u00a0{{date}})',
     dueHint: 'Zavolejte a hovor si níže zapište. Pak zvolíte další termín.',

@@ -37,7 +37,7 @@ export const settings = {
       },
       sharing: {
         title: 'Sdílení je jen na vás',
-        text: 'Údaje opustí telefon, jen když je sdílíte, tisknete nebo odešlete zálohu. Záloha obsahuje i poznámky a není chráněná heslem.',
+        text: 'Data opustí telefon, jen když je sdílíte, tisknete nebo odešlete zálohu. Záloha obsahuje i poznámky a není chráněná heslem.',
       },
       otherApps: {
         title: 'Volání, web a mapa',
@@ -150,7 +150,7 @@ export const settings = {
       added: 'Přibude do uložených ({{total}})',
       merged: 'Doplní se ({{total}})',
       mergedHint:
-        'Poznámka v tomto telefonu zůstane. Pokud je v záloze jiná, najdete ji mezi záznamy hovorů. Stav žádosti platí ten novější.',
+        'Poznámka v tomto telefonu zůstane. Pokud je v záloze jiná, najdete ji mezi záznamy hovorů. U stavu žádosti platí novější záznam.',
       remaining_one: 'a {{count}} další',
       remaining_few: 'a {{count}} další',
       remaining_other: 'a {{count}} dalších',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type * as cs from '../cs';
 
 export const calculators: Translation<typeof cs.calculators> = {
-  title: 'Kalkulačky',
   names: {
     allowance: { CZ: 'Príspevok na starostlivosť', SK: 'Príspevok pri odkázanosti' },
     'leave-income': { CZ: 'Ošetrovné', SK: 'Ošetrovné' },
@@ -43,7 +42,8 @@ export const calculators: Translation<typeof cs.calculators> = {
     recipient: 'Vek blízkeho',
     recipients: { adult: 'Dospelý', child: 'Dieťa do 18 rokov' },
     instructions: {
-      adult: 'Označte každú oblasť, kde dlhodobo potrebuje pomoc alebo dohľad aspoň pri jednej činnosti.',
+      adult:
+        'Označte každú oblasť, kde aspoň pri jednej činnosti dlhodobo potrebuje každodennú pomoc alebo dohľad.',
       child:
         'Pri dieťati od 1 roka označte len to, v čom potrebuje výrazne viac starostlivosti ako zdraví rovesníci.',
     },
@@ -73,12 +73,12 @@ export const calculators: Translation<typeof cs.calculators> = {
     terminalState: 'terminálny stav',
     summary: 'Odhad: {{degree}} ({{reason}})',
     summaryWithoutDegree: 'Označené: {{needs}}',
-    threshold: 'Počítame od {{minCount}} potrieb',
+    threshold: 'Odhad až od {{minCount}} potrieb',
     needsRow: 'Bez pomoci nezvládne',
     degreeRow: 'Odhadovaný stupeň závislosti',
     amountRow: 'Príspevok mesačne',
     belowThresholdNote:
-      'Prvý stupeň sa začína pri {{minCount}} potrebách. Rodiny svoju pomoc často podcenia: počíta sa aj to, že blízky sám nespozná, čo treba urobiť. Požiadať môžete aj tak.',
+      'Prvý stupeň sa priznáva od {{minCount}} potrieb, ktoré človek nezvláda. Rodiny svoju pomoc často podcenia: počíta sa aj to, že blízky sám nespozná, čo treba urobiť. Požiadať môžete aj tak.',
     decisionNote: 'Príspevok patrí blízkemu a nezávisí od príjmu. O stupni rozhodne český úrad práce.',
     residentialNote: 'V pobytovej službe je príspevok v IV. stupni nižší ako doma.',
     terminalNote:
@@ -175,15 +175,15 @@ export const calculators: Translation<typeof cs.calculators> = {
     totalRow_few: 'Spolu za {{count}} dni',
     totalRow_other: 'Spolu za {{count}} dní',
     methodNotes: {
-      CZ: 'Zákon započítava len časť mzdy, pri vyšších mzdách menšiu. Presnú sumu určí česká správa sociálneho zabezpečenia.',
+      CZ: 'Započítava sa len časť mzdy a vyššie mzdy sa krátia viac. Presnú sumu určí česká správa sociálneho zabezpečenia.',
       SK: 'Súčet sa zaokrúhľuje nahor na desať centov. Presnú sumu určí Sociálna poisťovňa.',
     },
-    cappedNote: 'Mzda dosiahla zákonný strop, takže vyššia už dávka nebude.',
+    cappedNote: 'Mzda dosiahla zákonný strop, takže dávka už vyššia nebude.',
     insuranceNote:
       'Počítame s nemocenským poistením počas celého roka. Pri podnikaní, práci na dohodu alebo po dlhšej chorobe sa môže výsledok líšiť.',
     nextStep: {
-      CZ: 'Požiadajte lekára o potvrdenie a dajte vedieť zamestnávateľovi. O potvrdenie na dlhodobé ošetrovné požiadajte v nemocnici najneskôr do 8 dní po prepustení.',
-      SK: 'Požiadajte lekára o potvrdenie a dajte vedieť zamestnávateľovi. Dlhodobé ošetrovné musí lekár v nemocnici potvrdiť najneskôr v deň prepustenia.',
+      CZ: 'Požiadajte lekára o potvrdenie a dajte vedieť zamestnávateľovi. Ak dlhodobé ošetrovné nadväzuje na pobyt v nemocnici, požiadajte tam o potvrdenie najneskôr do 8 dní po prepustení.',
+      SK: 'Požiadajte lekára o potvrdenie a dajte vedieť zamestnávateľovi. Ak dlhodobé ošetrovné nadväzuje na pobyt v nemocnici, musí ho tamojší lekár potvrdiť najneskôr v deň prepustenia.',
     },
   },
   homeCost: {
@@ -236,7 +236,7 @@ export const calculators: Translation<typeof cs.calculators> = {
     property: {
       title: 'Blízky má majetok alebo úspory',
       subtitle:
-        'Majetok nad {{propertyLimit}}, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná za posledných 5 rokov. Nepočíta sa byt, kde žije manžel či manželka, deti alebo rodičia.',
+        'Majetok nad {{propertyLimit}}, úspory nad {{savingsLimit}} alebo nehnuteľnosť predaná v predchádzajúcich 5 kalendárnych rokoch. Nepočíta sa byt, kde žije manžel či manželka, deti alebo rodičia.',
     },
     childIncome: 'Čistý príjem dospelého dieťaťa za mesiac',
     childIncomeHint: 'Nepovinné. Odhadneme, koľko by najviac doplácalo.',
@@ -244,14 +244,14 @@ export const calculators: Translation<typeof cs.calculators> = {
     childPaymentRow: 'Z toho dieťa doplatí najviac',
     debtRow: 'Zostane ako dlh blízkeho',
     marriedNote:
-      'U manželov sa príjmy sčítajú a delia počtom osôb a zákon chráni aj príjem toho, kto zostáva doma. To náš odhad nedokáže.',
+      'U manželov sa príjmy sčítajú a delia počtom osôb a zákon chráni aj príjem toho, kto zostáva doma. S tým náš odhad nepočíta.',
     protectionNote:
-      'Z príjmu je chránených {{amount}} mesačne. Neplatí to, ak blízky hradí plné náklady alebo vyhlási, že má dosť prostriedkov. Prihliada sa aj na nehnuteľnosť darovanú v predchádzajúcich 5 rokoch.',
+      'Z príjmu je chránených {{amount}} mesačne. Neplatí to, ak blízky hradí plné náklady alebo vyhlási, že má dosť prostriedkov. Prihliada sa aj na nehnuteľnosť darovanú v predchádzajúcich 5 kalendárnych rokoch.',
     unprotectedNote:
       'V tomto prípade zákon žiadny zostatok príjmu nezaručuje. Počítajte s celou cenou, aj z úspor alebo majetku, a opýtajte sa, kto by doplácal zvyšok.',
     childDutyNote:
-      'Chýbajúca časť prechádza zo zákona na dospelé deti a po nich na rodičov. Rozhoduje o tom obec alebo kraj.',
+      'Chýbajúca časť prechádza zo zákona na dospelé deti, ktoré sa dokážu samy živiť, a po nich na rodičov. Rozhoduje o tom obec alebo kraj.',
     onlyChildNote:
-      'Počítame s jediným dieťaťom, ktoré žije samo a nemá započítaný majetok. Z príjmu má chránených {{amount}}. Na delenie medzi súrodencov zákon vzorec nemá.',
+      'Počítame s jediným dieťaťom, ktoré žije samo a nemá započítaný majetok. Z príjmu má chránených {{amount}}. Ako si sumu rozdelia súrodenci, zákon presne neurčuje.',
   },
 };

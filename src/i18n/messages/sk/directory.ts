@@ -21,11 +21,11 @@ export const directory: Translation<typeof cs.directory> = {
     residential: 'S pobytom',
   },
   unconfirmed: {
-    title: 'Možno pomôžu tiež',
+    title: 'Možno pomôžu aj tieto',
     message: 'Register pri nich tento údaj neuvádza. Opýtajte sa priamo.',
   },
   noMatch: {
-    title: 'Tomu tu nič nezodpovedá',
+    title: 'Nič také tu nemáme',
     message: 'Skúste kratší názov alebo menej filtrov.',
     action: 'Zrušiť filtre',
   },

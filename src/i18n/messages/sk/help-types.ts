@@ -41,13 +41,13 @@ export const helpTypes: Translation<typeof cs.helpTypes> = {
   aid_rental: {
     name: 'Požičovňa pomôcok',
     hint: 'Postele, vozíky',
-    description: 'Požičia vám pomôcky na opateru doma, napríklad polohovaciu posteľ, vozík alebo chodúľku.',
+    description: 'Požičia vám pomôcky na opateru doma, napríklad polohovateľnú posteľ, vozík alebo chodúľku.',
   },
   home_health: {
     name: 'Domáca ošetrovateľská starostlivosť',
     hint: 'Sestra u vás doma',
     description:
-      'Sestra príde domov na preväzy, injekcie alebo odbery. Navrhuje ju lekár a schválené výkony hradí poisťovňa.',
+      'Sestra príde domov na preväzy, injekcie alebo odbery. Návštevy navrhuje lekár a schválené výkony hradí poisťovňa.',
   },
   senior_home: {
     name: 'Zariadenie pre seniorov',

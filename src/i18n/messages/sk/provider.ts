@@ -63,7 +63,7 @@ export const provider: Translation<typeof cs.provider> = {
     web: 'Web',
     map: 'Mapa',
     address: 'Adresa',
-    hours: 'Prevádzkové hodiny',
+    hours: 'Prevádzkový čas',
     targetGroup: 'Pre koho',
     ageGroup: 'Vek',
     serviceForm: 'Kde pomáha',
@@ -92,6 +92,6 @@ export const provider: Translation<typeof cs.provider> = {
   registrationEnded: 'Registrácia služby sa skončila {{date}}. Overte si, či ešte funguje.',
   notFound: {
     title: 'Túto službu v adresári nemáme',
-    message: 'Možno sa skončila alebo je odkaz neúplný. Pozrite sa, kto ďalší vo vašom okrese pomáha.',
+    message: 'Možno už nefunguje alebo je odkaz neúplný. Pozrite sa, kto ďalší vo vašom okrese pomáha.',
   },
 };

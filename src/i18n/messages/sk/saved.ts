@@ -21,7 +21,7 @@ export const saved: Translation<typeof cs.saved> = {
   },
   tracking: {
     title: 'Žiadosť a hovory',
-    hint: 'Zapíšte si, ako ste ďaleko a kedy sa znova ozvať',
+    hint: 'Zapíšte si, čo je vybavené a kedy sa znova ozvať',
   },
   status: {
     title: 'Stav žiadosti',
@@ -49,7 +49,7 @@ export const saved: Translation<typeof cs.saved> = {
   followUp: {
     title: 'Kedy sa znova ozvať',
     intervals: { week: 'O týždeň', month: 'O mesiac', three_months: 'O 3 mesiace' },
-    hint: 'V ten deň uvidíte pripomienku na úvodnej obrazovke. Upozornenia neposielame.',
+    hint: 'V ten deň uvidíte pripomienku na obrazovke Domov. Upozornenia neposielame.',
     planned: 'Ozvať sa {{date}}',
     due: 'Je čas ozvať sa (od\u00a0{{date}})',
     dueHint: 'Zavolajte a hovor si nižšie zapíšte. Potom zvolíte ďalší termín.',

@@ -154,7 +154,7 @@ export const settings: Translation<typeof cs.settings> = {
       added: 'Pribudne do uložených ({{total}})',
       merged: 'Doplní sa ({{total}})',
       mergedHint:
-        'Poznámka v tomto telefóne zostane. Ak je v zálohe iná, nájdete ju medzi záznamami hovorov. Stav žiadosti platí ten novší.',
+        'Poznámka v tomto telefóne zostane. Ak je v zálohe iná, nájdete ju medzi záznamami hovorov. Pri stave žiadosti platí novší záznam.',
       remaining_one: 'a {{count}} ďalšia',
       remaining_few: 'a {{count}} ďalšie',
       remaining_other: 'a {{count}} ďalších',
