@@ -10,7 +10,7 @@ import { formatProblem, type Problem } from './problem';
 
 const MAX_QUOTED_PROBLEM_COUNT = 10;
 
-export type ImportOptions = ImportContext & { format: Format; sourceId: string; corrections?: Correction[] };
+type ImportOptions = ImportContext & { format: Format; sourceId: string; corrections?: Correction[] };
 
 export type ImportedProviders = Omit<ImportResult, 'records'> & {
   providers: Provider[];

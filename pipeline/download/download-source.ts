@@ -18,7 +18,7 @@ const TimestampSchema = v.object({
 
 export type DownloadOptions = CountryContext & FetchOptions & { countryDirectory: string };
 
-export type DownloadResult = { dataDate: string; providerCount: number; warning: string | null };
+type DownloadResult = { dataDate: string; providerCount: number; warning: string | null };
 
 /** Replaces a source's files only once all of them have arrived and its importer has found providers in them. */
 export async function downloadSource(

@@ -2,7 +2,7 @@ import type { District } from '@/domain/district';
 
 import { getComparisonKey } from './text';
 
-export type DistrictParser = (text: string) => string | null;
+type DistrictParser = (text: string) => string | null;
 
 const PRAGUE_NAME = /^(hlavnimestopraha|hlmpraha|praha\d{1,2})$/;
 const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V'];

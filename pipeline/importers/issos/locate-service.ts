@@ -7,7 +7,7 @@ import { getComparisonKey, splitList } from '../../normalizers/text';
 
 export type PublishedLocation = { region: string; district: string; town: string; address: string };
 
-export type ServiceLocator = (location: PublishedLocation, isInHome: boolean) => SiteRecord['values'];
+type ServiceLocator = (location: PublishedLocation, isInHome: boolean) => SiteRecord['values'];
 
 const TERRITORY_PREFIX = /^[úu]zemie ?: ?/i;
 const COUNTRY_KEYS = ['slovensko', 'slovenskarepublika'];

@@ -5,7 +5,7 @@ import type { JsonNode } from '../../readers/json-node';
 import { formatCzechStreet } from '../czech-street';
 import { EndDateSchema, TextSchema } from './schemas';
 
-export type SiteContext = {
+type SiteContext = {
   municipalitiesById: Map<string, Municipality>;
   districtIdsByMpsvId: Map<string, string>;
   today: string;
