@@ -14,7 +14,7 @@ export type SearchTerm = {
   commonPrefix: string;
 };
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 export function createSearchTerm(
   text: string,
