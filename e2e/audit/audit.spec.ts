@@ -5,10 +5,14 @@ import { findLayoutFaults } from './find-layout-faults';
 import { defineScreenStateTests } from '../catalogue/define-screen-state-tests';
 import { expandViewport } from '../support/viewport';
 
-defineScreenStateTests(async ({ page }) => {
+// axe is slow. These two cover both languages and colour schemes, at the text size that needs most contrast.
+const AXE_PROFILE_NAMES = ['czech-light', 'slovak-dark'];
+
+defineScreenStateTests(async ({ page, profileName }) => {
   await expandViewport(page);
 
-  const faults = [...(await page.evaluate(findLayoutFaults)), ...(await findAxeViolations(page))];
+  const faults = await page.evaluate(findLayoutFaults);
+  if (AXE_PROFILE_NAMES.includes(profileName)) faults.push(...(await findAxeViolations(page)));
 
   expect(faults).toEqual([]);
 });

@@ -45,7 +45,10 @@ export function defineScreenStateTests(inspectState: InspectState): void {
             ...scenarios,
             ...(state.scenarios ?? []),
           ]);
-          await state.performSteps?.(context);
+          if (state.performSteps) {
+            await waitForStableLayout(page);
+            await state.performSteps(context);
+          }
           await expect(
             app.getText(typeof expectedText === 'string' ? t(expectedText) : expectedText(context)),
           ).toBeVisible();
