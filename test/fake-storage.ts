@@ -16,7 +16,7 @@ export type UserDataSeed = {
   checkedItemIds?: Iterable<string>;
 };
 
-export type FakeStorageOptions = {
+type FakeStorageOptions = {
   userData?: UserDataSeed;
   /** Raw text by key. It replaces a record of `userData` with the same key. */
   entries?: Record<string, string>;

@@ -27,7 +27,7 @@ const FrontMatterSchema = v.strictObject({
 });
 
 /** `order` is the position within the article's topic. */
-export type CompiledArticle = { article: Article; order: number };
+type CompiledArticle = { article: Article; order: number };
 
 export function compileArticle(fileText: string, filePath: string, country: CountryContext): CompiledArticle {
   const source = fileText

@@ -6,7 +6,7 @@ import { type Article, ARTICLE_TOPICS, REQUIRED_ARTICLE_IDS } from '@/domain/art
 import type { Content, CountryContent } from '@/domain/content';
 import type { CountryCode } from '@/domain/country';
 import { type Helpline, HelplineSchema } from '@/domain/helpline';
-import { type LocalizedText, type QuizQuestion, QuizQuestionSchema } from '@/domain/quiz-question';
+import { type QuizQuestion, QuizQuestionSchema } from '@/domain/quiz-question';
 import { RateTableSchema } from '@/domain/rate';
 
 import type { CountryContext } from './article-context';
@@ -14,7 +14,6 @@ import { compileArticle } from './compile-article';
 import { compileSynonyms } from './compile-synonyms';
 import { ContentError } from './content-error';
 import { readYamlFile } from './parse-yaml';
-import { insertNoBreakSpaces } from './typography';
 import { buildContentIndex } from '../output/build-content-index';
 import { buildVocabulary } from '../output/build-word-index';
 
@@ -35,13 +34,9 @@ function readYamlList<Item extends { id: string }>(
 }
 
 function compileHelplines(filePath: string): Helpline[] {
-  return readYamlList(HelplineSchema, filePath)
-    .map((helpline) => ({
-      ...helpline,
-      description: insertNoBreakSpaces(helpline.description),
-      hours: helpline.hours && insertNoBreakSpaces(helpline.hours),
-    }))
-    .sort((first, second) => Number(second.isAlwaysOpen) - Number(first.isAlwaysOpen));
+  return readYamlList(HelplineSchema, filePath).sort(
+    (first, second) => Number(second.isAlwaysOpen) - Number(first.isAlwaysOpen),
+  );
 }
 
 function compileArticles(directory: string, country: Omit<CountryContext, 'articleIds'>): Article[] {
@@ -80,18 +75,8 @@ function addVocabulary(country: CompiledCountry, synonymPhrases: string[]): Coun
   return { ...country, vocabulary: buildVocabulary([...synonymPhrases, ...titles]) };
 }
 
-function compileLocalizedText({ cs, sk }: LocalizedText): LocalizedText {
-  return { cs: insertNoBreakSpaces(cs), sk: insertNoBreakSpaces(sk) };
-}
-
 function compileQuizQuestions(filePath: string): QuizQuestion[] {
-  return readYamlList(QuizQuestionSchema, filePath)
-    .map((question) => ({
-      ...question,
-      text: compileLocalizedText(question.text),
-      reason: compileLocalizedText(question.reason),
-    }))
-    .sort((first, second) => first.order - second.order);
+  return readYamlList(QuizQuestionSchema, filePath).sort((first, second) => first.order - second.order);
 }
 
 /** Throws a ContentError with the file and line of the first fault. */

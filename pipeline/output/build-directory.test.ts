@@ -60,6 +60,12 @@ test('adds the street to rows that would look the same', () => {
   ]);
 });
 
+test('adds the street in a city with many rows', () => {
+  const providers = Array.from({ length: 40 }, (_, index) => ({ name: `Centrum ${index}` }));
+
+  expect(createListings(...providers)[0]?.locationText).toBe('Kolín, Lipová 12');
+});
+
 test('shows the registry id on rows that share the street too', () => {
   const listings = createListings({ registryId: '1' }, { registryId: '2', name: 'CENTRUMLÍPA' });
 

@@ -4,15 +4,21 @@ import { parseSearchTerms } from '@/domain/text-match';
 
 import { getUniqueValues, groupItems } from '../collections';
 
+/** In a city with this many rows, the town alone does not say where a provider is. */
+const MIN_CITY_ROW_COUNT = 40;
+
 /** Builds the sorted rows of one district from the providers that it lists. */
 export function buildListings(providers: Provider[], districtId: string, collator: Intl.Collator): Listing[] {
   const localProviders = providers.map((provider) => orderSites(provider, districtId));
   const sameTownIds = findAmbiguousIds(localProviders, (provider) => provider.town);
   const sameStreetIds = findAmbiguousIds(localProviders, formatStreetLocation);
+  const providersByTown = groupItems(localProviders, (provider) => [provider.town]);
+  const isStreetShown = ({ id, town }: Provider): boolean =>
+    sameTownIds.has(id) || (providersByTown.get(town)?.length ?? 0) >= MIN_CITY_ROW_COUNT;
 
   const listings = localProviders.map((provider) => ({
     provider,
-    locationText: sameTownIds.has(provider.id) ? formatStreetLocation(provider) : provider.town,
+    locationText: isStreetShown(provider) ? formatStreetLocation(provider) : provider.town,
     isRegistryIdShown: sameStreetIds.has(provider.id) && provider.registryId !== null,
     searchKey: buildSearchKey(provider, districtId),
   }));

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import type { CountryCode } from '@/domain/country';
 
+import { collectProviders } from './collect-providers';
 import { getErrorMessage, InputError } from '../input-error';
 import { readJsonFile } from '../readers/read-json-file';
 
@@ -17,15 +18,6 @@ const ComparableProviderSchema = v.looseObject({
 export type ComparableProvider = v.InferOutput<typeof ComparableProviderSchema>;
 
 const ListingsSchema = v.array(v.object({ provider: ComparableProviderSchema }));
-
-/** Returns each provider once, as its first district lists it. */
-export function collectProviders<T extends ComparableProvider>(
-  listingsByDistrictId: Record<string, { provider: T }[]>,
-): T[] {
-  return Object.entries(listingsByDistrictId).flatMap(([districtId, listings]) =>
-    listings.map(({ provider }) => provider).filter(({ districtIds }) => districtIds[0] === districtId),
-  );
-}
 
 /** Returns null where `outputDirectory` holds no dataset. */
 export function readPreviousProviders(

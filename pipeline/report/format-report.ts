@@ -5,7 +5,7 @@ import type { Provider } from '@/domain/provider';
 import { groupItems } from '../collections';
 import type { LoadedCountry } from '../load-country';
 import type { LoadedSource } from '../load-source';
-import { collectProviders } from '../output/read-previous-providers';
+import { collectProviders } from '../output/collect-providers';
 import { formatProblem } from '../problem';
 import type { Comparison } from './compare-providers';
 import { formatComparison } from './format-comparison';

@@ -92,6 +92,7 @@ function listTags(t: TFunction, { provider, isRegistryIdShown }: Listing): strin
   if (capacity !== null) tags.push(t('provider.bedCount', { count: capacity }));
   if (registryId !== null && (isHome || isRegistryIdShown))
     tags.push(t('provider.registryId', { registryId }));
+  if (provider.phones.length === 0) tags.push(t('provider.noPhoneTag'));
   return tags;
 }
 

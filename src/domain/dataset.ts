@@ -28,7 +28,7 @@ export type DistrictSummary = CountedDistrict & {
 export type Listing = {
   /** Its sites in this district come first, and give it its name, address and town. */
   provider: Provider;
-  /** The town, with the street where another row of a shared help type would look the same. */
+  /** The town, with the street in a large city or where another row would look the same. */
   locationText: string;
   /** True where the street does not tell such rows apart either. */
   isRegistryIdShown: boolean;

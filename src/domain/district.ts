@@ -12,7 +12,7 @@ export type District = {
 
 export type CountedDistrict = District & { providerCounts: Record<HelpType, number> };
 
-export type NearbyArea<T> = { scope: 'neighbours' | 'region'; districts: T[] };
+type NearbyArea<T> = { scope: 'neighbours' | 'region'; districts: T[] };
 
 /** Returns the neighbours that have providers of `helpType` or, if none has, such districts of the region. */
 export function selectNearbyArea<T extends CountedDistrict>(

@@ -6,7 +6,7 @@ import type { SavedItem } from './saved-item';
 export const FOLLOW_UP_INTERVALS = ['week', 'month', 'three_months'] as const;
 export type FollowUpInterval = (typeof FOLLOW_UP_INTERVALS)[number];
 
-export type FollowUpItem = SavedItem & { followUpDate: string };
+type FollowUpItem = SavedItem & { followUpDate: string };
 
 const DURATIONS: Record<FollowUpInterval, { count: number; unit: ManipulateType }> = {
   week: { count: 1, unit: 'week' },

@@ -16,7 +16,7 @@ export const RESIDENTIAL_HELP_TYPES = ['senior_home', 'special_regime_home'] as 
 export const HELP_TYPES = [...SERVICE_HELP_TYPES, ...RESIDENTIAL_HELP_TYPES] as const;
 
 export type HelpType = (typeof HELP_TYPES)[number];
-export type ResidentialHelpType = (typeof RESIDENTIAL_HELP_TYPES)[number];
+type ResidentialHelpType = (typeof RESIDENTIAL_HELP_TYPES)[number];
 
 export function isResidentialHelpType(helpType: HelpType): helpType is ResidentialHelpType {
   return RESIDENTIAL_HELP_TYPES.some((residentialType) => residentialType === helpType);

@@ -16,7 +16,7 @@ const CONDITIONS = [
 ] as const;
 const MAX_SUMMARY_CONDITION_COUNT = 2;
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -22,7 +22,7 @@ export function getDistrictPickerRoute(countryCode: CountryCode): Href {
 }
 
 /** Without `districtId`, a list shows the chosen district. `nearby` shows the districts around it. */
-export type ListArea = { districtId?: string; scope?: 'nearby' };
+type ListArea = { districtId?: string; scope?: 'nearby' };
 
 export function getProviderListRoute(helpType: HelpType, area: ListArea = {}): Href {
   const pathname = isResidentialHelpType(helpType) ? '/homes' : '/services/[helpType]';

@@ -6,7 +6,7 @@ import { mergeSavedItems, selectLater } from './merge-saved-items';
 import { listChangedKeys } from './records';
 
 /** What an import would do. The three lists partition the backup's items. */
-export type ImportPreview = {
+type ImportPreview = {
   addedItems: SavedItem[];
   mergedItems: SavedItem[];
   unchangedItems: SavedItem[];

@@ -18,7 +18,7 @@ const READ_BATCH_SIZE = 40;
 const FLUSH_KEY = `${KEY_PREFIX}flush`;
 
 /** The only caller of the key-value storage. Each method rejects when the storage does. */
-export type UserDataRepository = {
+type UserDataRepository = {
   readRecords: () => Promise<ParsedRecords>;
   /** Makes the records under `keys` match `userData`, removing those that it lacks. */
   writeRecords: (keys: string[], userData: UserData) => Promise<void>;

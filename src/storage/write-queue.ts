@@ -3,7 +3,7 @@ type WriteQueueOptions = {
   onSettled: (result: 'saved' | 'failed') => void;
 };
 
-export type WriteQueue = {
+type WriteQueue = {
   /** Writes `keys` together with any whose write failed. Never rejects. */
   enqueueKeys: (keys: string[]) => Promise<void>;
   waitUntilIdle: () => Promise<void>;

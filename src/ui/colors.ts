@@ -83,5 +83,5 @@ export const TONES = {
   danger: { foreground: 'danger', background: 'dangerContainer' },
 } satisfies Record<string, ColorPair>;
 
-export type ColorPair = { foreground: ColorName; background: ColorName };
+type ColorPair = { foreground: ColorName; background: ColorName };
 export type Tone = keyof typeof TONES;

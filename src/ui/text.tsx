@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { insertNoBreakSpaces } from '@/i18n/no-break-spaces';
@@ -19,7 +19,6 @@ type TextProps = NativeTextProps & {
   maxFontSize?: number;
   /** Shrinks the text until its longest word fits. The narrow layout defaults to the width inside a card. */
   fitWidth?: number;
-  ref?: Ref<NativeText>;
 };
 
 export function Text({
@@ -33,10 +32,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors, textScale, contentWidth, isNarrow } = useTheme();
-  const isPlainText = typeof children === 'string';
   const width = fitWidth ?? (isNarrow ? contentWidth - CARD_INSET : null);
   const fittingSize =
-    isPlainText && width !== null ? calculateFittingFontSize(children, variant, width) : Infinity;
+    width === null ? Infinity : calculateFittingFontSize(extractText(children), variant, width);
 
   return (
     <NativeText
@@ -49,7 +47,13 @@ export function Text({
       ]}
       {...textProps}
     >
-      {isPlainText ? insertNoBreakSpaces(children) : children}
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
     </NativeText>
   );
+}
+
+function extractText(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((child) => (isValidElement<PropsWithChildren>(child) ? extractText(child.props.children) : child))
+    .join('');
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Helpline } from '@/domain/helpline';
 import { formatPhone } from '@/i18n/format-phone';
+import { HighlightedText } from '@/ui/highlighted-text';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useTheme } from '@/ui/theme';
@@ -27,7 +28,7 @@ export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
     <Touchable label={formatCallLabel(t, helpline)} onPress={() => onCall(helpline.phone)} style={styles.row}>
       <View style={[styles.header, !isNarrow && styles.horizontalHeader]}>
         <View style={!isNarrow && styles.headerTexts}>
-          <Text variant="bodyStrong">{helpline.name}</Text>
+          <HighlightedText variant="bodyStrong">{helpline.name}</HighlightedText>
           <Text variant="title" color="primary" fitWidth={phoneWidth}>
             {phoneText}
           </Text>
@@ -43,9 +44,9 @@ export function HelplineRow({ helpline, onCall }: HelplineRowProps): ReactNode {
       </View>
       <Text variant="secondary">
         <Text variant="secondaryStrong">{`${formatAvailability(t, helpline)}. `}</Text>
-        <Text variant="secondary" color="textMuted">
+        <HighlightedText variant="secondary" color="textMuted">
           {helpline.description}
-        </Text>
+        </HighlightedText>
       </Text>
     </Touchable>
   );

@@ -1,10 +1,10 @@
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
-import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getArticleRoute, ROUTES } from '@/navigation/routes';
+import { SelfTestLink } from '@/components/self-test-link';
+import { getArticleRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { IconBadge } from '@/ui/icon-badge';
 import { LinkRow } from '@/ui/link-row';
@@ -18,12 +18,7 @@ export function QuickLinks(): ReactNode {
   return (
     <Section title={t('home.quickLinks.title')}>
       <RowGroup>
-        <LinkRow
-          leading={<IconBadge icon={CompassIcon} tone="carer" />}
-          title={t('selfTest.title')}
-          subtitle={t('home.quickLinks.selfTest')}
-          onPress={() => openRoute(ROUTES.selfTest)}
-        />
+        <SelfTestLink />
         <LinkRow
           leading={<IconBadge icon={ListChecksIcon} tone="care" />}
           title={t('home.quickLinks.firstSteps.title')}

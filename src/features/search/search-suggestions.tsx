@@ -1,14 +1,10 @@
-import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
-import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { ROUTES } from '@/navigation/routes';
-import { useScreenNavigation } from '@/navigation/use-screen-navigation';
+import { HelplinesLink } from '@/components/helplines-link';
+import { SelfTestLink } from '@/components/self-test-link';
 import { Chip } from '@/ui/chip';
-import { IconBadge } from '@/ui/icon-badge';
-import { LinkRow } from '@/ui/link-row';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -17,7 +13,6 @@ import { SPACING } from '@/ui/tokens';
 /** The next steps before typing, and after a query that finds nothing. */
 export function SearchSuggestions({ onSelectQuery }: { onSelectQuery: (query: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const { openRoute } = useScreenNavigation();
   const examples = Object.values(t('search.examples', { returnObjects: true }));
 
   function selectQuery(query: string): void {
@@ -36,18 +31,8 @@ export function SearchSuggestions({ onSelectQuery }: { onSelectQuery: (query: st
       </Section>
       <Section variant="label" title={t('search.shortcutsTitle')}>
         <RowGroup>
-          <LinkRow
-            leading={<IconBadge icon={LifebuoyIcon} tone="carer" />}
-            title={t('helplines.title')}
-            subtitle={t('search.helplinesHint')}
-            onPress={() => openRoute(ROUTES.helplines)}
-          />
-          <LinkRow
-            leading={<IconBadge icon={CompassIcon} tone="primary" />}
-            title={t('selfTest.title')}
-            subtitle={t('home.quickLinks.selfTest')}
-            onPress={() => openRoute(ROUTES.selfTest)}
-          />
+          <HelplinesLink />
+          <SelfTestLink />
         </RowGroup>
       </Section>
       <Text variant="secondary" color="textMuted" align="center">

@@ -39,6 +39,12 @@ test('omits the call button of a provider without a phone', async () => {
   expect(screen.queryByRole('button', { name: /^Zavolat/ })).not.toBeOnTheScreen();
 });
 
+test('states that a provider has no phone', async () => {
+  await renderApp({ providers: [createProvider({ phones: [] })], initialUrl });
+
+  expect(screen.getByText('Telefon neuveden')).toBeOnTheScreen();
+});
+
 describe('filters', () => {
   const providers = [
     createProvider({ name: 'Akát', ageGroups: ['seniors'] }),

@@ -32,7 +32,6 @@ export const home = {
   },
   quickLinks: {
     title: 'Nevíte, kde začít?',
-    selfTest: '8 otázek, 2 minuty',
     firstSteps: { title: 'První kroky', subtitle: 'Co zařídit dnes a co počká' },
     benefits: { title: 'Dávky a práva', subtitle: 'Na co máte nárok' },
   },

@@ -77,6 +77,7 @@ export const provider = {
     copied: 'Zkopírováno',
     copyFailed: 'Kopírování se nezdařilo',
   },
+  noPhoneTag: 'Telefon neuveden',
   noPhone: 'Telefon v našich údajích chybí',
   otherSites: 'Další místa',
   defaultWaitingNote: 'Adresář neuvádí, zda je volno. Na čekací dobu se zeptejte přímo v domově.',

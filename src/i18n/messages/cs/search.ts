@@ -15,7 +15,6 @@ export const search = {
     crisis: 'nemůžu dál',
   },
   shortcutsTitle: 'Nevíte, co hledat?',
-  helplinesHint: 'Poradí vám a vyslechnou vás',
   groups: {
     help_type: 'Druhy pomoci',
     article: 'Rady a návody',

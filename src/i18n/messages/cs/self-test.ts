@@ -1,4 +1,5 @@
 export const selfTest = {
+  linkHint: '8 otázek, 2 minuty',
   title: 'Jsem pečující?',
   progress: 'Otázka {{number}} z {{total}}',
   introduction: 'Žádná odpověď není špatná. Odpovědi se nikam neukládají.',

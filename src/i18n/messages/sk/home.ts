@@ -35,7 +35,6 @@ export const home: Translation<typeof cs.home> = {
   },
   quickLinks: {
     title: 'Neviete, kde začať?',
-    selfTest: '8 otázok, 2 minúty',
     firstSteps: { title: 'Prvé kroky', subtitle: 'Čo vybaviť dnes a čo počká' },
     benefits: { title: 'Dávky a práva', subtitle: 'Na čo máte nárok' },
   },

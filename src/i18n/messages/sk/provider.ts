@@ -80,6 +80,7 @@ export const provider: Translation<typeof cs.provider> = {
     copied: 'Skopírované',
     copyFailed: 'Kopírovanie sa nepodarilo',
   },
+  noPhoneTag: 'Telefón neuvedený',
   noPhone: 'Telefón v našich údajoch chýba',
   otherSites: 'Ďalšie miesta',
   defaultWaitingNote: 'Adresár neuvádza, či je voľno. Na čakaciu lehotu sa opýtajte priamo v zariadení.',

@@ -18,7 +18,6 @@ export const search: Translation<typeof cs.search> = {
     crisis: 'nevládzem',
   },
   shortcutsTitle: 'Neviete, čo hľadať?',
-  helplinesHint: 'Poradia vám a vypočujú vás',
   groups: {
     help_type: 'Druhy pomoci',
     article: 'Rady a návody',

@@ -2,6 +2,7 @@ import type { Translation } from '../../translation';
 import type * as cs from '../cs';
 
 export const selfTest: Translation<typeof cs.selfTest> = {
+  linkHint: '8 otázok, 2 minúty',
   title: 'Som opatrovateľ?',
   progress: 'Otázka {{number}} z {{total}}',
   introduction: 'Žiadna odpoveď nie je zlá. Odpovede sa nikam neukladajú.',
