@@ -59,10 +59,8 @@ export class AppPage {
   }
 
   async typeQuery(query: string): Promise<void> {
-    // react-native-web calls a row's onLayout a task late, and FlashList throws if its list has shrunk by then.
-    await waitForStableLayout(this.page);
     await this.page.getByRole('searchbox').fill(query);
-    // The rows follow the query with a delay, and a recycled row could change under the next tap.
+    // A recycled row could move under the next tap.
     await waitForStableLayout(this.page);
   }
 

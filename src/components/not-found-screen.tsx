@@ -15,7 +15,13 @@ export function NotFoundScreen({ isProvider }: { isProvider?: boolean }): ReactN
 
   return (
     <Screen topBar={{ title }}>
-      <EmptyState icon={SignpostIcon} tone="primary" title={title} message={t(`${messageKey}.message`)}>
+      <EmptyState
+        titleLevel={1}
+        icon={SignpostIcon}
+        tone="primary"
+        title={title}
+        message={t(`${messageKey}.message`)}
+      >
         <Button label={t('common.goHome')} onPress={resetToStart} />
       </EmptyState>
     </Screen>

@@ -3,11 +3,34 @@ import { Platform } from 'react-native';
 
 import { speakText, stopSpeech } from './speech';
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), maxSpeechInputLength: 12 }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  getAvailableVoicesAsync: jest.fn(),
+  maxSpeechInputLength: 12,
+}));
 
 const speak = jest.mocked(Speech.speak);
 
-beforeEach(() => jest.resetAllMocks());
+function installVoices(...languages: string[]) {
+  const voices = languages.map((language) => ({ language }) as Speech.Voice);
+  jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue(voices);
+}
+
+function waitForUtterance() {
+  return new Promise((resolve) => speak.mockImplementation(resolve));
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  installVoices('cs-CZ', 'sk-SK');
+});
+
+test('rejects when no installed voice speaks the language', async () => {
+  installVoices('en-US');
+
+  await expect(speakText('Dobrý deň', 'sk-SK')).rejects.toThrow('No voice is installed for locale "sk-SK"');
+});
 
 test('passes the language in the form that the platform parses', async () => {
   speak.mockImplementation((_text, options) => options?.onDone?.());
@@ -27,14 +50,25 @@ test("speaks a text above the engine's limit in parts", async () => {
 
 test('resolves as stopped without an event from the engine', async () => {
   const result = speakText('Jak se žádá o příspěvek na péči', 'cs-CZ');
+  await waitForUtterance();
 
   await stopSpeech();
 
   expect(await result).toBe('stopped');
 });
 
+test('speaks nothing after a stop during the voice check', async () => {
+  const result = speakText('Dobrý den', 'cs-CZ');
+
+  await stopSpeech();
+  await result;
+
+  expect(speak).not.toHaveBeenCalled();
+});
+
 test('stops an utterance that starts after stopSpeech', async () => {
   void speakText('Dobrý den', 'cs-CZ');
+  await waitForUtterance();
   await stopSpeech();
 
   speak.mock.calls[0]?.[1]?.onStart?.();

@@ -5,10 +5,15 @@ type SpeechResult = 'finished' | 'stopped';
 
 // The speech engines send no stop event for an utterance that has not started, so stopSpeech calls these.
 const stopListeners = new Set<() => void>();
+let stopCount = 0;
 
 export async function speakText(text: string, locale: string): Promise<SpeechResult> {
+  const initialStopCount = stopCount;
+  await assertVoiceInstalled(locale);
+  if (stopCount !== initialStopCount) return 'stopped';
+
   // On Android, expo-speech passes this to `Locale(language)`, which does not parse a region.
-  const language = Platform.OS === 'android' ? locale.replace(/-.*/, '') : locale;
+  const language = Platform.OS === 'android' ? getLanguageCode(locale) : locale;
 
   for (const chunk of splitText(text, Speech.maxSpeechInputLength)) {
     if ((await speakUtterance(chunk, language)) === 'stopped') return 'stopped';
@@ -17,8 +22,21 @@ export async function speakText(text: string, locale: string): Promise<SpeechRes
 }
 
 export async function stopSpeech(): Promise<void> {
+  stopCount += 1;
   for (const listener of stopListeners) listener();
   await Speech.stop();
+}
+
+/** Without a matching voice, both platforms would silently read the text in another language. */
+async function assertVoiceInstalled(locale: string): Promise<void> {
+  const voices = await Speech.getAvailableVoicesAsync();
+  const hasVoice = voices.some((voice) => getLanguageCode(voice.language) === getLanguageCode(locale));
+  // Some Android engines speak without listing any voice.
+  if (voices.length > 0 && !hasVoice) throw new Error(`No voice is installed for locale "${locale}"`);
+}
+
+function getLanguageCode(locale: string): string {
+  return locale.replace(/[-_].*/, '');
 }
 
 function speakUtterance(text: string, language: string): Promise<SpeechResult> {

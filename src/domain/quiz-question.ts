@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { HELP_TYPES } from './help-type';
 
 const LocalizedTextSchema = v.strictObject({ cs: v.string(), sk: v.string() });
-export type LocalizedText = v.InferOutput<typeof LocalizedTextSchema>;
 
 export const QuizQuestionSchema = v.strictObject({
   id: v.string(),

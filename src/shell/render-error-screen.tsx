@@ -14,6 +14,7 @@ export function RenderErrorScreen(): ReactNode {
   return (
     <Screen>
       <EmptyState
+        titleLevel={1}
         icon={WrenchIcon}
         tone="warning"
         title={t('shell.renderError.title')}

@@ -20,6 +20,7 @@ export function StorageUnavailableScreen({ cause }: { cause: 'read_failed' | 'ne
   return (
     <Screen>
       <EmptyState
+        titleLevel={1}
         icon={LockSimpleIcon}
         tone="warning"
         title={t(`shell.${cause}.title`)}

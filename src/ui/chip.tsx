@@ -38,6 +38,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderWidth: 1,

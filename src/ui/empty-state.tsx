@@ -12,17 +12,21 @@ type EmptyStateProps = {
   icon: IconGlyph;
   tone: Tone;
   title: string;
+  /** 1 where the screen has no other title. */
+  titleLevel?: 1 | 2;
   message: string;
   /** Buttons for the next step. */
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, tone, title, titleLevel, message, children }: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <IconBadge icon={icon} tone={tone} size="illustration" />
       <View style={styles.texts}>
-        <Heading align="center">{title}</Heading>
+        <Heading level={titleLevel} align="center">
+          {title}
+        </Heading>
         <Text color="textMuted" align="center">
           {message}
         </Text>

@@ -4,14 +4,16 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
-/** A second-level heading that shrinks rather than break a word, inside a padded card too. */
-export function Heading({ align, children }: { align?: 'center'; children: string }): ReactNode {
+type HeadingProps = { level?: 1 | 2; align?: 'center'; children: string };
+
+/** A heading that shrinks rather than break a word, inside a padded card too. */
+export function Heading({ level = 2, align, children }: HeadingProps): ReactNode {
   const { contentWidth } = useTheme();
 
   return (
     <Text
       role="heading"
-      aria-level={2}
+      aria-level={level}
       variant="heading"
       align={align}
       fitWidth={contentWidth - 2 * SPACING.lg}

@@ -5,6 +5,14 @@ const ARTICLE_PATH = '/article/hospital-discharge';
 /** Replaces the browser's speech engine, whose voices differ between computers. */
 async function startReading({ app, t }: StateContext, eventName: 'start' | 'error'): Promise<void> {
   await app.page.evaluate((name) => {
+    speechSynthesis.getVoices = () =>
+      ['cs-CZ', 'sk-SK'].map((lang) => ({
+        lang,
+        name: lang,
+        voiceURI: lang,
+        default: false,
+        localService: true,
+      }));
     speechSynthesis.speak = (utterance) => utterance.dispatchEvent(new Event(name));
   }, eventName);
   await app.tapButton(t('guides.speech.start'));

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
@@ -33,7 +33,7 @@ export function DistrictPickerScreen(): ReactNode {
   const otherCountryCode = getOtherCountryCode(countryCode);
   const directory = useDependencies().dataset.directories[countryCode];
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
 
   const matches = useMemo(
     () => (query === '' ? null : searchLocations(directory, query)),

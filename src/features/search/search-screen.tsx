@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -27,7 +27,7 @@ export function SearchScreen(): ReactNode {
   const district = useDistrict();
   const [text, setText] = useState('');
   const [expandedGroupIds, setExpandedGroupIds] = useState(NO_GROUP_IDS);
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
 
   const results = useMemo(
     () => (district && query !== '' ? searchDataset(dataset, district, query) : null),

@@ -12,6 +12,7 @@ import { useScrollBehavior } from './use-scroll-behavior';
 type ListItem = { key: string; kind: string };
 
 type ListScreenProps<T> = ScreenOptions & {
+  /** Never derive it from a deferred value: FlashList mutates its layout during render, even a discarded one. */
   items: readonly T[];
   /** Keep its identity stable, or every visible row renders again with the screen. */
   renderItem: (item: T) => ReactNode;

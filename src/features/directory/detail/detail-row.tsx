@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
+import { SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { CopyButton } from './copy-button';
@@ -18,8 +18,10 @@ type DetailRowProps = {
 };
 
 export function DetailRow({ icon, label, value, action, clipboardText }: DetailRowProps): ReactNode {
-  const { isStacked } = useTheme();
+  const { isStacked, contentWidth } = useTheme();
   const contentStyle = [styles.content, clipboardText !== undefined && styles.contentBesideButton];
+  const valueWidth =
+    contentWidth - 2 * SPACING.md - (clipboardText === undefined ? SPACING.sm : SIZE.touchTarget);
 
   const content = (
     <>
@@ -28,7 +30,11 @@ export function DetailRow({ icon, label, value, action, clipboardText }: DetailR
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text variant={action ? 'bodyStrong' : 'body'} color={action ? 'primary' : 'text'}>
+        <Text
+          variant={action ? 'bodyStrong' : 'body'}
+          color={action ? 'primary' : 'text'}
+          fitWidth={valueWidth}
+        >
           {value}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,9 +30,8 @@ type ProviderListProps = {
 export function ProviderList({ title, helpType, location, children }: ProviderListProps): ReactNode {
   const { t } = useTranslation();
   const { directory, district, isNearby } = location;
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   const [selectedFilters, setSelectedFilters] = useState<ProviderFilter[]>([]);
-  const query = useDeferredValue(text);
 
   const providerItems = useMemo(() => {
     const districts = isNearby
@@ -59,14 +58,14 @@ export function ProviderList({ title, helpType, location, children }: ProviderLi
   useAnnouncement(query !== '' || filters.length > 0 ? t('common.resultCount', { count: matchCount }) : null);
 
   function clearFilters(): void {
-    setText('');
+    setQuery('');
     setSelectedFilters([]);
   }
 
   const listHeader = (
     <View style={styles.header}>
       {children}
-      {hasProviders && <SearchField label={t('directory.filter')} value={text} onChangeText={setText} />}
+      {hasProviders && <SearchField label={t('directory.filter')} value={query} onChangeText={setQuery} />}
       <FilterChips
         availableFilters={availableFilters}
         selectedFilters={filters}

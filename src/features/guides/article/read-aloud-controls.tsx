@@ -62,8 +62,7 @@ export function SpeechFailureDialog({ readAloud }: ReadAloudProps): ReactNode {
       message={t(`guides.speech.failure.${countryCode}`)}
       onDismiss={readAloud.resetReading}
     >
-      <Button label={t('common.retry')} onPress={readAloud.startReading} />
-      <Button variant="text" label={t('common.close')} onPress={readAloud.resetReading} />
+      <Button label={t('common.close')} onPress={readAloud.resetReading} />
     </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import { SPACING } from '@/ui/tokens';
 export const TABLE_PADDING = SPACING.md;
 export const COLUMN_GAP = SPACING.md;
 
-const MAX_CELL_LINE_COUNT = 6;
+const MAX_CELL_LINE_COUNT = 7;
 
 /** Returns the number of characters that fit on one line of a column. */
 export function calculateLineLength(tableWidth: number, columnCount: number, fontSize: number): number {

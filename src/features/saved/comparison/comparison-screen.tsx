@@ -80,6 +80,7 @@ function EmptyComparisonScreen({ helpType }: { helpType: HelpType }): ReactNode 
   return (
     <Screen topBar={{ title: t('saved.comparison.title') }}>
       <EmptyState
+        titleLevel={1}
         icon={ScalesIcon}
         tone="primary"
         title={t('saved.comparison.empty.title')}

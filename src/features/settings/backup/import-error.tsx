@@ -24,7 +24,7 @@ export function ImportError({ cause, isPicking, onPickFile, onCancel }: ImportEr
 
   return (
     <Screen topBar={{ title, exitKind: 'close' }}>
-      <EmptyState icon={FileXIcon} tone="warning" title={title} message={message}>
+      <EmptyState titleLevel={1} icon={FileXIcon} tone="warning" title={title} message={message}>
         <Button label={t('settings.backup.pickFileAgain')} isDisabled={isPicking} onPress={onPickFile} />
         <Button variant="text" label={t('settings.backup.showInstructions')} onPress={onCancel} />
       </EmptyState>

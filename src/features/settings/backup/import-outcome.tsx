@@ -33,7 +33,7 @@ export function ImportOutcome({ hasChanges, isFirstRun }: ImportOutcomeProps): R
 
   return (
     <Screen topBar={{ title, exitKind: 'close' }}>
-      <EmptyState {...OUTCOME_APPEARANCE[outcome]} title={title} message={message}>
+      <EmptyState titleLevel={1} {...OUTCOME_APPEARANCE[outcome]} title={title} message={message}>
         {writeStatus === 'saved' && <NextStepButton isFirstRun={isFirstRun} />}
       </EmptyState>
     </Screen>
