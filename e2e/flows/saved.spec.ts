@@ -6,6 +6,7 @@ import { waitForStableLayout } from '../support/viewport';
 
 const SWIPE_STEP_COUNT = 15;
 const SWIPE_STEP_WIDTH = 10;
+const RELEASE_DELAY_MS = 200;
 
 async function swipeLeft(element: Locator): Promise<void> {
   const page = element.page();
@@ -20,6 +21,8 @@ async function swipeLeft(element: Locator): Promise<void> {
     const point = { x: start.x - step * SWIPE_STEP_WIDTH, y: start.y };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
+  // A release in motion is a fling, and Chromium discards the tap that follows one.
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await waitForStableLayout(page);
 }
