@@ -5,6 +5,8 @@ test.each([
   ['Kolín (u nádraží)', 'Kolín (u\u00a0nádraží)'],
   ['dostane 14 800 Kč měsíčně', 'dostane 14\u00a0800\u00a0Kč měsíčně'],
   ['od 1. 1. 2027', 'od 1.\u00a01.\u00a02027'],
+  ['Lípa · Kolín', 'Lípa\u00a0· Kolín'],
+  ['třeba e-mailem', 'třeba e-\u2060mailem'],
   ['do 8 dnů', 'do 8\u00a0dnů'],
   ['ve III. stupni', 've III.\u00a0stupni'],
   ['podle § 241', 'podle §\u00a0241'],

@@ -6,6 +6,7 @@ import { Heading } from './heading';
 import type { IconGlyph } from './icon';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
+import { useTheme } from './theme';
 import { SPACING } from './tokens';
 
 type EmptyStateProps = {
@@ -20,9 +21,11 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, tone, title, titleLevel, message, children }: EmptyStateProps): ReactNode {
+  const { isNarrow } = useTheme();
+
   return (
     <View style={styles.container}>
-      <IconBadge icon={icon} tone={tone} size="illustration" />
+      {!isNarrow && <IconBadge icon={icon} tone={tone} size="illustration" />}
       <View style={styles.texts}>
         <Heading level={titleLevel} align="center">
           {title}

@@ -74,7 +74,13 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     borderRadius: RADIUS.control,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: SPACING.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   actions: { flexDirection: 'row' },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

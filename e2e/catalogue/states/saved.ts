@@ -21,7 +21,10 @@ const SHORTLIST_STATES: ScreenState[] = [
   {
     name: 'saved-undo',
     path: '/saved',
-    performSteps: ({ app, t }) => app.tapButton(t('provider.unsave', { name: '' })),
+    async performSteps({ app, t }) {
+      await app.tapButton(t('provider.unsave', { name: '' }));
+      await app.getHeading(t('helpTypes.respite.name')).waitFor({ state: 'hidden' });
+    },
     expectedText: 'shell.removed',
   },
   {

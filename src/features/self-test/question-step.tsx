@@ -39,7 +39,7 @@ export function QuestionStep({
   onNext,
 }: QuestionStepProps): ReactNode {
   const { t } = useTranslation();
-  const { isStacked, isTablet } = useTheme();
+  const { isStacked, isNarrow, isTablet } = useTheme();
   const questionText = question.text[useSettings().uiLanguage];
   const progressText = t('selfTest.progress', { number: questionNumber, total: questionCount });
   const hasResultLabel = questionNumber === questionCount && !isStacked;
@@ -84,7 +84,7 @@ export function QuestionStep({
       <ScrollView key={question.id} persistentScrollbar contentContainerStyle={styles.scrollContent}>
         <ContentColumn style={styles.content}>
           <QuestionHeading text={questionText} weights={question.weights} />
-          {questionNumber === 1 && <Text color="textMuted">{t('selfTest.introduction')}</Text>}
+          {questionNumber === 1 && !isNarrow && <Text color="textMuted">{t('selfTest.introduction')}</Text>}
           <View style={[styles.answers, !isTablet && styles.bottomAlignedAnswers]}>
             <RadioGroup
               label={questionText}

@@ -15,7 +15,6 @@ import { Icon } from '@/ui/icon';
 import { LinkRow } from '@/ui/link-row';
 import { ScreenTitle } from '@/ui/screen-title';
 import { SegmentedControl } from '@/ui/segmented-control';
-import { Text } from '@/ui/text';
 
 import { ProviderList } from './provider-list';
 import { useListLocation } from './use-list-location';
@@ -49,9 +48,7 @@ export function HomesScreen(): ReactNode {
         value={helpType}
         onChange={(value) => router.setParams({ helpType: value })}
       />
-      <Text variant="secondary" color="textMuted">
-        {t(`helpTypes.${helpType}.description`)}
-      </Text>
+
       <Card tone="residential">
         <LinkRow
           leading={<Icon glyph={BookOpenIcon} color="tintResidential" weight="duotone" />}

@@ -10,6 +10,8 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ListScreen } from '@/ui/screen/list-screen';
 import { SearchField } from '@/ui/search-field';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
@@ -29,6 +31,7 @@ type ProviderListProps = {
 
 export function ProviderList({ title, helpType, location, children }: ProviderListProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useTheme();
   const { directory, district, isNearby } = location;
   const [query, setQuery] = useState('');
   const [selectedFilters, setSelectedFilters] = useState<ProviderFilter[]>([]);
@@ -62,9 +65,13 @@ export function ProviderList({ title, helpType, location, children }: ProviderLi
     setSelectedFilters([]);
   }
 
+  // With the largest text it follows the rows, so that it does not push them off the first screen.
+  const description = <Text color="textMuted">{t(`helpTypes.${helpType}.description`)}</Text>;
+
   const listHeader = (
     <View style={styles.header}>
       {children}
+      {!isNarrow && description}
       {hasProviders && <SearchField label={t('directory.filter')} value={query} onChangeText={setQuery} />}
       <FilterChips
         availableFilters={availableFilters}
@@ -87,6 +94,7 @@ export function ProviderList({ title, helpType, location, children }: ProviderLi
         </EmptyState>
       )}
       <ListAlternatives helpType={helpType} location={location} />
+      {isNarrow && description}
     </>
   );
 

@@ -8,7 +8,6 @@ import { HELP_TYPES } from '@/domain/help-type';
 import { formatProviderCount } from '@/i18n/format-provider';
 import { useRouteParams } from '@/navigation/use-route-params';
 import { ScreenTitle } from '@/ui/screen-title';
-import { Text } from '@/ui/text';
 
 import { ProviderList } from './provider-list';
 import { useListLocation } from './use-list-location';
@@ -34,7 +33,6 @@ export function ServiceListScreen(): ReactNode {
         subtitle={subtitle}
         badge={<HelpTypeBadge helpType={helpType} size="large" />}
       />
-      <Text color="textMuted">{t(`helpTypes.${helpType}.description`)}</Text>
     </ProviderList>
   );
 }
