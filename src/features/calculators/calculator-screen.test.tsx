@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createFakeDevice } from '@test/fake-device';
@@ -29,7 +29,7 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-test('withdraws the result when the amount becomes invalid', async () => {
+test('clears the result when the amount becomes invalid', async () => {
   const { user } = await renderApp({ initialUrl });
 
   await user.type(screen.getByLabelText(PAY_LABEL), '40000x');
@@ -64,10 +64,33 @@ test('stores nothing', async () => {
   expect(multiSet).not.toHaveBeenCalled();
 });
 
-test('does not find an unknown calculator', async () => {
+test('an unknown calculator id shows the not-found screen', async () => {
   await renderApp({ initialUrl: '/calculator/unknown' });
 
   expect(screen.getByRole('heading', { name: 'Tuto stránku jsme nenašli' })).toBeOnTheScreen();
+});
+
+describe('screen reader announcements', () => {
+  const announceMessage = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+  beforeEach(() => announceMessage.mockClear());
+
+  test('omit the summary when the screen opens', async () => {
+    await renderApp({ initialUrl });
+    await flushPendingWork();
+
+    expect(announceMessage).not.toHaveBeenCalled();
+  });
+
+  test('include a summary that returns to its initial value', async () => {
+    const { user } = await renderApp({ initialUrl: '/calculator/allowance' });
+
+    await user.press(screen.getByRole('checkbox', { name: /^Je v terminálním stavu/ }));
+    await user.press(screen.getByRole('checkbox', { name: /^Je v terminálním stavu/ }));
+    await flushPendingWork();
+
+    expect(announceMessage).toHaveBeenLastCalledWith('Označeno: 0 z 10 potřeb, Odhad až od 3 potřeb');
+  });
 });
 
 describe('with the keyboard open', () => {

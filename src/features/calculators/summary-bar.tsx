@@ -24,9 +24,11 @@ export function SummaryBar({ summary, isOutdated, onOpenNextStep }: SummaryBarPr
   const { isStacked } = useTheme();
   const warning = isOutdated && t('calculators.outdatedRates.title');
   const spokenSummary = [summary.label, summary.value, warning].filter(Boolean).join(', ');
-  // Announcing the initial summary would interrupt the screen's title.
+  // An announcement before the first change would interrupt the screen's title.
   const [initialSummary] = useState(spokenSummary);
-  useAnnouncement(spokenSummary === initialSummary ? null : spokenSummary);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && spokenSummary !== initialSummary) setHasChanged(true);
+  useAnnouncement(hasChanged ? spokenSummary : null);
 
   return (
     <View style={styles.row}>
