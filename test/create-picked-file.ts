@@ -1,10 +1,10 @@
 import type { PickedFile } from '@/device/device';
 import { serializeBackup } from '@/storage/backup';
 
-import { createUserData, type UserDataSeed } from './fake-storage';
+import { createUserData, type UserDataSeed } from './create-user-data';
 
 export function createPickedFile(text: string): PickedFile {
-  return { name: 'opora-zaloha.json', sizeInBytes: text.length, readText: async () => text };
+  return { name: 'opora-zaloha.json', sizeInBytes: Buffer.byteLength(text), readText: async () => text };
 }
 
 /** Creates a backup that was exported on 6 January 2027. */

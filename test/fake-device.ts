@@ -2,7 +2,7 @@ import type { Device, PickedFile, SharedFile } from '@/device/device';
 
 type FakeDeviceOptions = Partial<Device> & { hasTelephony?: boolean; pickedFile?: PickedFile };
 
-/** A device that records what the app asked of it. */
+/** A device that records the calls that it receives. */
 export type FakeDevice = Device & {
   openedUrls: string[];
   clipboardText: string | null;

@@ -1,20 +1,12 @@
 import type { KeyValueStorage } from '@/device/key-value-storage';
-import type { KeptResult } from '@/domain/kept-result';
-import type { SavedItem } from '@/domain/saved-item';
-import { applySettingsChanges, DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/user-data';
 import { listChangedKeys, serializeRecord } from '@/storage/records';
+
+import { createUserData, type UserDataSeed } from './create-user-data';
 
 // The default limits of AsyncStorage on Android.
 const MAX_ROW_BYTES = 2 * 1024 * 1024;
 const MAX_DATABASE_BYTES = 6 * 1024 * 1024;
-
-export type UserDataSeed = {
-  settings?: Partial<Settings>;
-  savedItems?: SavedItem[];
-  keptResult?: KeptResult | null;
-  checkedItemIds?: Iterable<string>;
-};
 
 type FakeStorageOptions = {
   userData?: UserDataSeed;
@@ -24,21 +16,12 @@ type FakeStorageOptions = {
   isWriteFailing?: boolean;
 };
 
-/** In-memory storage. Its two switches can be changed at any time. */
+/** In-memory storage. `isReadFailing` and `isWriteFailing` can be changed at any time. */
 export type FakeStorage = KeyValueStorage & {
   entries: Map<string, string>;
   isReadFailing: boolean;
   isWriteFailing: boolean;
 };
-
-export function createUserData(seed: UserDataSeed = {}): UserData {
-  return {
-    settings: seed.settings ? applySettingsChanges(DEFAULT_SETTINGS, seed.settings) : DEFAULT_SETTINGS,
-    savedItems: new Map(seed.savedItems?.map((item) => [item.providerId, item])),
-    keptResult: seed.keptResult ?? null,
-    checkedItemIds: seed.checkedItemIds ? new Set(seed.checkedItemIds) : EMPTY_USER_DATA.checkedItemIds,
-  };
-}
 
 export function createFakeStorage(options: FakeStorageOptions = {}): FakeStorage {
   const seededEntries = serializeUserData(createUserData(options.userData));

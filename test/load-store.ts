@@ -1,5 +1,6 @@
 import type { Device } from '@/device/device';
 import type { KeyValueStorage } from '@/device/key-value-storage';
+import type { SavedItem } from '@/domain/saved-item';
 import { createUserDataStore, type UserDataActions, type UserDataState } from '@/storage/user-data-store';
 
 import { createFakeDevice } from './fake-device';
@@ -31,4 +32,13 @@ export async function loadStore(
   }
 
   return { actions, getState, reloadState };
+}
+
+/** Returns the saved item as the next launch would load it from `storage`. */
+export async function readStoredItem(
+  storage: KeyValueStorage,
+  providerId: string,
+): Promise<SavedItem | undefined> {
+  const { getState } = await loadStore(storage);
+  return getState().savedItems.get(providerId);
 }

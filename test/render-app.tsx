@@ -5,14 +5,15 @@ import type { Dataset } from '@/domain/dataset';
 import { AppProviders } from '@/shell/app-providers';
 
 import { createDataset, type DatasetOptions } from './create-dataset';
+import type { UserDataSeed } from './create-user-data';
 import { createFakeDevice, type FakeDevice } from './fake-device';
-import { createFakeStorage, type FakeStorage, type UserDataSeed } from './fake-storage';
+import { createFakeStorage, type FakeStorage } from './fake-storage';
 
 const KOLIN_SETTINGS = { countryCode: 'CZ', districtId: 'CZ0204', onboarded: true } as const;
 
 export const PRESOV_SETTINGS = { countryCode: 'SK', districtId: 'SK0417', uiLanguage: 'sk' } as const;
 
-type RenderAppOptions = DatasetOptions &
+export type RenderAppOptions = DatasetOptions &
   UserDataSeed & {
     initialUrl?: string;
     device?: FakeDevice;
@@ -22,7 +23,7 @@ type RenderAppOptions = DatasetOptions &
     dataset?: Dataset;
   };
 
-type RenderedApp = {
+export type RenderedApp = {
   user: ReturnType<typeof userEvent.setup>;
   device: FakeDevice;
   storage: FakeStorage;

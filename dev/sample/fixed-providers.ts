@@ -8,21 +8,29 @@ import type { FixedProviderKey } from './sample-ids';
 import { VOCABULARIES } from './vocabulary';
 import type { Municipality } from '../../pipeline/municipality';
 
-type Facts = Omit<ProviderTemplate, 'key' | 'name' | 'addresses'>;
+type TemplateFields = Omit<ProviderTemplate, 'key' | 'name' | 'addresses'>;
 
 const SERVED_NEIGHBOUR_IDS: Record<CountryCode, string[]> = {
   CZ: ['CZ0205', 'CZ0208'],
   SK: ['SK0411', 'SK0418'],
 };
 
-const HOME_CARE: Facts = { types: ['home_care'], serviceForms: ['in_home'], ...AUDIENCES.seniors };
-const ASSISTANCE: Facts = {
+const HOME_CARE: TemplateFields = { types: ['home_care'], serviceForms: ['in_home'], ...AUDIENCES.seniors };
+const ASSISTANCE: TemplateFields = {
   types: ['personal_assistance'],
   serviceForms: ['in_home'],
   ...AUDIENCES.disability,
 };
-const SENIOR_HOME: Facts = { types: ['senior_home'], serviceForms: ['residential'], ...AUDIENCES.seniors };
-const DEMENTIA_HOME: Facts = { ...SENIOR_HOME, types: ['special_regime_home'], ...AUDIENCES.dementia };
+const SENIOR_HOME: TemplateFields = {
+  types: ['senior_home'],
+  serviceForms: ['residential'],
+  ...AUDIENCES.seniors,
+};
+const DEMENTIA_HOME: TemplateFields = {
+  ...SENIOR_HOME,
+  types: ['special_regime_home'],
+  ...AUDIENCES.dementia,
+};
 
 /** Returns the providers of Kolín or Prešov. The two sets differ only in their text and addresses. */
 export function listFixedProviderTemplates(countryCode: CountryCode): ProviderTemplate[] {
@@ -35,8 +43,12 @@ export function listFixedProviderTemplates(countryCode: CountryCode): ProviderTe
     return { street: `${streets[houseNumber % streets.length]} ${houseNumber}`, municipality };
   }
 
-  function createTemplate(key: FixedProviderKey, addresses: Address[], facts: Facts): ProviderTemplate {
-    return { key, addresses, ...facts, ...FIXED_TEXTS[countryCode][key] };
+  function createTemplate(
+    key: FixedProviderKey,
+    addresses: Address[],
+    fields: TemplateFields,
+  ): ProviderTemplate {
+    return { key, addresses, ...fields, ...FIXED_TEXTS[countryCode][key] };
   }
 
   return [

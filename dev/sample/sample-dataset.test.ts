@@ -102,14 +102,14 @@ describe.each([
     expect(area.districts).not.toEqual([]);
   });
 
-  test('has a row that only its street tells apart', () => {
+  test('has a row that only its street distinguishes', () => {
     expect(getListing('same-name-1')).toMatchObject({
       locationText: expect.stringMatching(/, .+ 1$/),
       isRegistryIdShown: false,
     });
   });
 
-  test('has a row that only its registry identifier tells apart', () => {
+  test('has a row that only its registry identifier distinguishes', () => {
     expect(getListing('same-name-2').isRegistryIdShown).toBe(true);
   });
 

@@ -28,7 +28,7 @@ test('changes nothing without a scenario', () => {
   expect(createDependencies('')).toBe(baseDependencies);
 });
 
-test('refuses an unknown scenario', () => {
+test('rejects an unknown scenario', () => {
   expect(() => createDependencies('slovak,typo')).toThrow('Unknown scenario "typo"');
 });
 
@@ -60,7 +60,7 @@ test('failed-write rejects a write', async () => {
 test.each([
   ['tel:155', false],
   ['mailto:info@lipa.example', true],
-])('no-telephony answers canOpenUrl(%s) with %s', async (url, expectedResult) => {
+])('no-telephony makes canOpenUrl(%s) return %s', async (url, expectedResult) => {
   expect(await createDependencies('no-telephony').device.canOpenUrl(url)).toBe(expectedResult);
 });
 

@@ -3,7 +3,7 @@ import { type CountryCode, getOtherCountryCode } from '@/domain/country';
 import type { Dataset } from '@/domain/dataset';
 import type { Provider } from '@/domain/provider';
 import { createSavedItem } from '@test/create-saved-item';
-import type { UserDataSeed } from '@test/fake-storage';
+import type { UserDataSeed } from '@test/create-user-data';
 
 import {
   FIXED_DISTRICT_IDS,

@@ -24,7 +24,7 @@ test('copies the number on a tablet without telephony', async ({ app, page }) =>
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('+420000100001');
 });
 
-test("hands a provider's website to the browser", async ({ app }) => {
+test("opens a provider's website in the browser", async ({ app }) => {
   await app.openPath('/provider/cz-sample-complete', ['czech']);
 
   await app.tapButton('Otevřít web');

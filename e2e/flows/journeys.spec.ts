@@ -59,7 +59,7 @@ test('a parent in Brno finds respite for a child with autism', async ({ app }) =
   await expect.poll(() => app.getOpenedUrls()).toEqual([expect.stringMatching(/^tel:\+420000/)]);
 });
 
-test('applications to five homes in three districts come up on Home a week later', async ({ app, page }) => {
+test('applications to five homes in three districts are due on Home a week later', async ({ app, page }) => {
   await completeFirstRun(app);
   await app.tapButton('Když péče doma nestačí');
   await applyToHome(app, 'Domov Na Výsluní');

@@ -4,7 +4,7 @@ import type { RateTable } from '@/domain/rate';
 import type { SourceLocation } from './content-error';
 
 /** Everything that a country's articles can refer to. */
-export type CountryContext = {
+export type CountryReferences = {
   countryCode: CountryCode;
   rateTable: RateTable;
   articleIds: string[];
@@ -12,7 +12,7 @@ export type CountryContext = {
 };
 
 /** `location` is the block being compiled. `checklistIds` collects the ids that the article has used. */
-export type ArticleContext = CountryContext & {
+export type ArticleContext = CountryReferences & {
   articleId: string;
   location: SourceLocation;
   checklistIds: Set<string>;

@@ -1,9 +1,9 @@
 import type { Article } from '@/domain/article';
 
-import type { CountryContext } from './article-context';
+import type { CountryReferences } from './article-context';
 import { compileArticle } from './compile-article';
 
-const COUNTRY: CountryContext = {
+const COUNTRY: CountryReferences = {
   countryCode: 'CZ',
   articleIds: ['appeal'],
   helplineIds: ['ambulance'],

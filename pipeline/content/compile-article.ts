@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { type Article, ARTICLE_TOPICS } from '@/domain/article';
 import { WebUrlSchema } from '@/domain/provider';
 
-import { type ArticleContext, type CountryContext, createLineContext } from './article-context';
+import { type ArticleContext, type CountryReferences, createLineContext } from './article-context';
 import { compileBlocks } from './compile-blocks';
 import { compileText } from './compile-text';
 import { ContentError } from './content-error';
@@ -29,7 +29,11 @@ const FrontMatterSchema = v.strictObject({
 /** `order` is the position within the article's topic. */
 type CompiledArticle = { article: Article; order: number };
 
-export function compileArticle(fileText: string, filePath: string, country: CountryContext): CompiledArticle {
+export function compileArticle(
+  fileText: string,
+  filePath: string,
+  country: CountryReferences,
+): CompiledArticle {
   const source = fileText
     .replace(/^\ufeff/, '')
     .replaceAll('\r\n', '\n')

@@ -1,10 +1,10 @@
-import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { COUNTRY_CODES } from '@/domain/country';
 
 import { compileContent } from './compile-content';
+import { createTemporaryDirectory, removeTemporaryDirectories } from '../fixtures/files';
 
 const content = compileContent();
 
@@ -45,7 +45,7 @@ test('sorts the articles of a topic by order', () => {
 describe('an edited content directory', () => {
   let directory: string;
 
-  function writeHelplines(helplines: { id: string; phone?: string; isAlwaysOpen?: boolean }[]): void {
+  function prependHelplines(helplines: { id: string; phone?: string; isAlwaysOpen?: boolean }[]): void {
     const entries = helplines.map(
       ({ id, phone = "'155'", isAlwaysOpen = true }) => `- id: ${id}
   kind: support
@@ -62,26 +62,26 @@ describe('an edited content directory', () => {
   }
 
   beforeEach(() => {
-    directory = mkdtempSync(path.join(tmpdir(), 'opora-content-'));
+    directory = createTemporaryDirectory();
     cpSync(path.resolve(__dirname, '../../content'), directory, { recursive: true });
   });
 
-  afterEach(() => rmSync(directory, { recursive: true }));
+  afterEach(removeTemporaryDirectories);
 
   test('lists round-the-clock lines first', () => {
-    writeHelplines([{ id: 'daytime', isAlwaysOpen: false }, { id: 'nonstop' }]);
+    prependHelplines([{ id: 'daytime', isAlwaysOpen: false }, { id: 'nonstop' }]);
 
     expect(compileContent(directory).countries.CZ.helplines[0]?.id).toBe('nonstop');
   });
 
   test('rejects a duplicate helpline id', () => {
-    writeHelplines([{ id: 'line' }, { id: 'line' }]);
+    prependHelplines([{ id: 'line' }, { id: 'line' }]);
 
     expect(() => compileContent(directory)).toThrow('helplines.yaml:9: 1: Duplicate id "line"');
   });
 
   test('rejects an unquoted phone number', () => {
-    writeHelplines([{ id: 'first' }, { id: 'second', phone: '155' }]);
+    prependHelplines([{ id: 'first' }, { id: 'second', phone: '155' }]);
 
     expect(() => compileContent(directory)).toThrow('helplines.yaml:13: 1.phone:');
   });

@@ -9,7 +9,7 @@ import { type Helpline, HelplineSchema } from '@/domain/helpline';
 import { type QuizQuestion, QuizQuestionSchema } from '@/domain/quiz-question';
 import { RateTableSchema } from '@/domain/rate';
 
-import type { CountryContext } from './article-context';
+import type { CountryReferences } from './article-context';
 import { compileArticle } from './compile-article';
 import { compileSynonyms } from './compile-synonyms';
 import { ContentError } from './content-error';
@@ -39,7 +39,7 @@ function compileHelplines(filePath: string): Helpline[] {
   );
 }
 
-function compileArticles(directory: string, country: Omit<CountryContext, 'articleIds'>): Article[] {
+function compileArticles(directory: string, country: Omit<CountryReferences, 'articleIds'>): Article[] {
   const articleIds = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.md'))
     .map((fileName) => path.basename(fileName, '.md'))
@@ -79,7 +79,7 @@ function compileQuizQuestions(filePath: string): QuizQuestion[] {
   return readYamlList(QuizQuestionSchema, filePath).sort((first, second) => first.order - second.order);
 }
 
-/** Throws a ContentError with the file and line of the first fault. */
+/** Throws a ContentError with the file and line of the first invalid input. */
 export function compileContent(contentDirectory = DEFAULT_CONTENT_DIRECTORY): Content {
   const czechContent = compileCountry(contentDirectory, 'CZ');
   const slovakContent = compileCountry(contentDirectory, 'SK');

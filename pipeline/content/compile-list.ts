@@ -1,7 +1,7 @@
-import type { ArticleBlock, ChecklistItem } from '@/domain/article';
+import { type ArticleBlock, type ChecklistItem, joinSpans } from '@/domain/article';
 
 import { type ArticleContext, createLineContext } from './article-context';
-import { compilePlainText, compileSpans, compileText, joinSpans } from './compile-text';
+import { compilePlainText, compileSpans, compileText } from './compile-text';
 import { ContentError } from './content-error';
 import type { MarkdownNode } from './markdown-tree';
 

@@ -1,4 +1,4 @@
-import type { TextSpan } from '@/domain/article';
+import { joinSpans, type TextSpan } from '@/domain/article';
 import { formatRate } from '@/domain/rate';
 
 import { type ArticleContext, createLineContext } from './article-context';
@@ -68,11 +68,7 @@ export function compileSpans(nodes: MarkdownNode[], context: ArticleContext): Te
   return mergedSpans;
 }
 
-export function joinSpans(spans: TextSpan[]): string {
-  return spans.map((span) => span.text).join('');
-}
-
-/** For headings, link labels and checklist items, which the app draws in one weight. */
+/** For headings, link labels and checklist items, which the app renders in one font weight. */
 export function compilePlainText(nodes: MarkdownNode[], context: ArticleContext): string {
   return joinSpans(compileSpans(nodes, context)).trim();
 }

@@ -5,7 +5,7 @@ import { compileContent } from './compile-content';
 
 const { rateTable } = compileContent().countries.SK;
 
-function getValue(key: string): number {
+function getRateValue(key: string): number {
   return getRate(rateTable, key).value;
 }
 
@@ -29,14 +29,14 @@ const EXPECTED_VALUES = {
   'careAllowance.serviceRemainder.degree5': calculateServiceRemainder(5),
   'carersLeave.maxDailyBase': divideRoundingUp(2 * 12 * AVERAGE_WAGE_EUROS * 10_000, 365) / 10_000,
   'protectedIncome.yearRoundHome.amount': calculateSubsistenceShare(
-    getValue('protectedIncome.yearRoundHome.percent'),
+    getRateValue('protectedIncome.yearRoundHome.percent'),
   ),
   'protectedIncome.weeklyHome.amount': calculateSubsistenceShare(60),
   'protectedIncome.homeCare.amount': calculateSubsistenceShare(
-    100 * getValue('protectedIncome.homeCare.multiplier'),
+    100 * getRateValue('protectedIncome.homeCare.multiplier'),
   ),
   'protectedIncome.relative.amount': calculateSubsistenceShare(
-    100 * getValue('protectedIncome.relative.multiplier'),
+    100 * getRateValue('protectedIncome.relative.multiplier'),
   ),
   'healthInsurance.yearlyIncomeLimit': (15 * JANUARY_SUBSISTENCE_MINIMUM_CENTS) / 100,
   'compensation.diet.highest': calculateSubsistenceShare(18.56),
@@ -51,7 +51,7 @@ const EXPECTED_VALUES = {
 test.each(Object.entries(EXPECTED_VALUES))(
   'the Slovak rate %s agrees with its operands',
   (key, expectedValue) => {
-    expect(getValue(key)).toBe(expectedValue);
+    expect(getRateValue(key)).toBe(expectedValue);
   },
 );
 

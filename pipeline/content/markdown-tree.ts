@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 // HTML and tables are parsed so that the compiler rejects them instead of printing their source.
 const markdownParser = new MarkdownIt({ html: true });
 
-export type MarkdownToken = ReturnType<typeof markdownParser.parse>[number];
+type MarkdownToken = ReturnType<typeof markdownParser.parse>[number];
 
 export type MarkdownNode = {
   /** The markdown-it token type without its `_open` suffix. */

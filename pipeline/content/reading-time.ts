@@ -1,6 +1,4 @@
-import type { ArticleBlock } from '@/domain/article';
-
-import { joinSpans } from './compile-text';
+import { type ArticleBlock, joinSpans } from '@/domain/article';
 
 const WORDS_PER_MINUTE = 150;
 

@@ -24,7 +24,7 @@ export type DirectoryInput = {
   sources: DataSource[];
 };
 
-/** Sorts, counts and indexes one country's providers, so that the phone does not have to. */
+/** Sorts, counts and indexes one country's providers, so that none of this happens at run time. */
 export function buildDirectory(input: DirectoryInput): Directory {
   const { countryCode, districts, providers, municipalities } = input;
   const collator = new Intl.Collator(COUNTRY_LOCALES[countryCode], { numeric: true });

@@ -45,20 +45,20 @@ test('replaces a previous dataset', () => {
   expect(loadDataset(outputDirectory).dataset.isSample).toBe(true);
 });
 
-test('refuses an array that is too long for Hermes', () => {
+test('rejects an array that is too long for Hermes', () => {
   const dataset = createDataset({ source: { completeHelpTypes: Array(65_536).fill('respite') } });
 
   expect(() => writeDataset(dataset, createTemporaryDirectory())).toThrow('the limit is 65535');
 });
 
-test.each(['notes.txt', 'index.js'])('refuses to replace a directory with an unrelated %s', (fileName) => {
+test.each(['notes.txt', 'index.js'])('rejects an output directory with an unrelated %s', (fileName) => {
   const outputDirectory = createTemporaryDirectory({ [fileName]: 'text' });
 
   expect(() => writeDataset(createDataset(), outputDirectory)).toThrow('not part of a dataset');
   expect(fs.readdirSync(outputDirectory)).toEqual([fileName]);
 });
 
-test('refuses to replace a dataset to which a file was added', () => {
+test('rejects an output directory to which a file was added', () => {
   const outputDirectory = createOutputDirectory();
   writeFiles(outputDirectory, { 'content/notes.json': '{}' });
 

@@ -73,7 +73,7 @@ function assertReplaceable(outputDirectory: string): void {
   }
 }
 
-/** Lazy, so that a large directory given by mistake is refused at its first file. */
+/** Lazy, so that a large directory given by mistake is rejected at its first file. */
 function* listFiles(directory: string, prefix = ''): Generator<string> {
   for (const entry of fs.readdirSync(directory, { withFileTypes: true })) {
     if (entry.isDirectory()) yield* listFiles(path.join(directory, entry.name), `${prefix}${entry.name}/`);

@@ -6,7 +6,7 @@ export type PickedFile = {
 
 export type SharedFile = { name: string; mimeType: string; text: string };
 
-/** Everything that the app asks of the phone, storage aside. A rejected promise means that it failed. */
+/** The platform APIs that the app uses, except storage. An asynchronous method rejects on failure. */
 export type Device = {
   getCurrentTime: () => Date;
   canOpenUrl: (url: string) => Promise<boolean>;

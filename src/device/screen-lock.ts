@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 export function preventScreenLock(): () => void {
-  // A refusal needs no notice: the screen then locks as usual.
-  const activation = activateKeepAwakeAsync().catch(ignoreRefusal);
-  return () => void activation.then(() => deactivateKeepAwake()).catch(ignoreRefusal);
+  // A rejection needs no notice: the screen then locks as usual.
+  const activation = activateKeepAwakeAsync().catch(ignoreRejection);
+  return () => void activation.then(() => deactivateKeepAwake()).catch(ignoreRejection);
 }
 
-function ignoreRefusal(): void {}
+function ignoreRejection(): void {}

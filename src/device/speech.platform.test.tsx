@@ -8,12 +8,18 @@ jest.mock('expo-speech', () => ({
   stop: jest.fn(),
   getAvailableVoicesAsync: jest.fn(),
   maxSpeechInputLength: 12,
+  VoiceQuality: { Default: 'Default' },
 }));
 
 const speak = jest.mocked(Speech.speak);
 
 function installVoices(...languages: string[]) {
-  const voices = languages.map((language) => ({ language }) as Speech.Voice);
+  const voices = languages.map((language) => ({
+    language,
+    identifier: language,
+    name: language,
+    quality: Speech.VoiceQuality.Default,
+  }));
   jest.mocked(Speech.getAvailableVoicesAsync).mockResolvedValue(voices);
 }
 

@@ -8,7 +8,7 @@ export function createEmailUrl(email: string): string {
   return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 }
 
-/** Returns the URL that hands `address` to the phone's map app. */
+/** Returns the URL that opens `address` in the platform's map app. */
 export function createMapUrl(address: string): string {
   const baseUrl = Platform.select({
     android: 'geo:0,0?q=',

@@ -1,8 +1,4 @@
-import type { Article, ArticleBlock, TextSpan } from './article';
-
-function joinSpans(spans: TextSpan[]): string {
-  return spans.map((span) => span.text).join('');
-}
+import { type Article, type ArticleBlock, joinSpans } from './article';
 
 function listBlockPassages(block: ArticleBlock): string[] {
   switch (block.kind) {

@@ -30,7 +30,7 @@ export type LinkTarget =
 
 export type TextSpan = { text: string; isStrong: boolean };
 
-/** `id` is stored with the user's tick, so it is stable across releases and unique across countries. */
+/** `id` is stored when the item is checked, so it must be stable across releases and unique across countries. */
 export type ChecklistItem = { id: string; text: string; detail: string | null };
 
 export type ArticleBlock =
@@ -52,3 +52,7 @@ export type Article = {
   sources: { title: string; url: string }[];
   updatedAt: string;
 };
+
+export function joinSpans(spans: TextSpan[]): string {
+  return spans.map((span) => span.text).join('');
+}

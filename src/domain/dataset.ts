@@ -30,7 +30,7 @@ export type Listing = {
   provider: Provider;
   /** The town, with the street in a large city or where another row would look the same. */
   locationText: string;
-  /** True where the street does not tell such rows apart either. */
+  /** True where the street does not distinguish such rows either. */
   isRegistryIdShown: boolean;
   searchKey: string;
 };

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
+
 import { createKeyTable, findRows, findRowsByPrefix, readValue } from './key-table';
+
+fc.configureGlobal(PROPERTY_PARAMETERS);
 
 const table = createKeyTable([
   ['kolin', 'Kolín'],

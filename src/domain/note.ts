@@ -8,7 +8,7 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
-/** Cuts `text` after `MAX_NOTE_LENGTH` code points. Whitespace is kept, so it suits text being typed. */
+/** Truncates `text` after `MAX_NOTE_LENGTH` code points. Whitespace is kept, so it suits text being typed. */
 export function limitNote(text: string): string {
   if (text.length <= MAX_NOTE_LENGTH || countCodePoints(text) <= MAX_NOTE_LENGTH) return text;
   return Array.from(text).slice(0, MAX_NOTE_LENGTH).join('');

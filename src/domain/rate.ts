@@ -6,7 +6,7 @@ import { formatMoney, formatNumber } from './money';
 const DateSchema = v.pipe(v.string(), v.isoDate());
 
 /** One dated amount that articles and calculators share. */
-export const RateSchema = v.strictObject({
+const RateSchema = v.strictObject({
   value: v.pipe(v.number(), v.minValue(0)),
   /** `currency` is the country's currency; `number` is a multiplier or a count. */
   unit: v.picklist(['currency', 'percent', 'number']),

@@ -41,7 +41,7 @@ export function getSavedDistrictId(item: SavedItem): string | undefined {
   return item.provider.sites[0]?.districtId;
 }
 
-/** True where `provider` still has a site in the saved district, but leads with another district's site. */
+/** True where `provider` still has a site in the saved district, but its first site is in another district. */
 export function isOtherSite(item: SavedItem, provider: Provider): boolean {
   const savedDistrictId = getSavedDistrictId(item);
   return provider.sites.findIndex((site) => site.districtId === savedDistrictId) > 0;

@@ -87,7 +87,7 @@ describe('completion', () => {
     expect(isSelfTestComplete(questions, createAnswers({ advice: undefined }))).toBe(false);
   });
 
-  test('refuses to evaluate with one answer missing', () => {
+  test('evaluation throws with one answer missing', () => {
     expect(() => evaluateAnswers({ advice: undefined })).toThrow('Missing answer to question "advice"');
   });
 });

@@ -48,6 +48,6 @@ test.each([
   [[], true],
   [['rod', 'ces'], true],
   [['rod', 'kolin'], false],
-])('says whether Český Brod has all of %j', (terms, expected) => {
+])('hasAllTerms of Český Brod with %j is %s', (terms, expected) => {
   expect(hasAllTerms('cesky brod', terms)).toBe(expected);
 });

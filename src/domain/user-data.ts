@@ -8,7 +8,7 @@ export type UserData = {
   /** By provider id, in no defined order. An edit replaces only the edited item's object. */
   savedItems: ReadonlyMap<string, SavedItem>;
   keptResult: KeptResult | null;
-  /** The ticked checklist items of articles. */
+  /** The ids of the checked checklist items of articles. */
   checkedItemIds: ReadonlySet<string>;
 };
 

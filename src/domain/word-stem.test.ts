@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
+
 import { getWordStem } from './word-stem';
+
+fc.configureGlobal(PROPERTY_PARAMETERS);
 
 test.each([
   ['prispevek', 'prispevku'],
@@ -23,7 +27,7 @@ test.each([
   ['pleny', 'plna'],
   ['duchod', 'duchodcu'],
   ['tachov', 'tachlovice'],
-])('keeps "%s" apart from "%s"', (word, otherWord) => {
+])('gives "%s" another stem than "%s"', (word, otherWord) => {
   expect(getWordStem(word)).not.toBe(getWordStem(otherWord));
 });
 

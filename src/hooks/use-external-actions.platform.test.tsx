@@ -57,7 +57,7 @@ test('a rejected call is not reported as missing telephony', async () => {
   expect(screen.getByRole('heading', { name: 'Hovor se neuskutečnil' })).toBeOnTheScreen();
 });
 
-test('says so when the clipboard fails too', async () => {
+test('reports a failure of the clipboard fallback', async () => {
   await pressAction(/^Zavolat/, createFakeDevice({ hasTelephony: false, copyText: rejectCall }));
 
   expect(screen.getByText(/^Kopírování se nezdařilo/)).toBeOnTheScreen();

@@ -1,7 +1,8 @@
+import { createPickedFile } from '@test/create-picked-file';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
+import { createUserData } from '@test/create-user-data';
 import { createFakeDevice } from '@test/fake-device';
-import { createUserData } from '@test/fake-storage';
 
 import { pickBackup, shareBackup } from './backup-file';
 
@@ -20,15 +21,14 @@ test('reads back a shared backup of 500 full notes', async () => {
   const userData = createUserData({ savedItems });
   const oldDevice = createFakeDevice();
   await shareBackup(oldDevice, userData);
-  const { name, text } = oldDevice.sharedFiles[0]!;
-  const pickedFile = { name, sizeInBytes: Buffer.byteLength(text), readText: async () => text };
+  const pickedFile = createPickedFile(oldDevice.sharedFiles[0]!.text);
 
   const result = await pickBackup(createFakeDevice({ pickedFile }));
 
   expect(result).toHaveProperty('backup.savedItems', userData.savedItems);
 });
 
-test('shares no file that an import would refuse', async () => {
+test('shares no file that an import would reject', async () => {
   const savedItems = [createSavedItem({ provider: createProvider({ hours: 'a'.repeat(1_000_000) }) })];
   const device = createFakeDevice();
 
@@ -47,7 +47,7 @@ test('reports a cancelled picker', async () => {
   expect(await pickBackup(createFakeDevice())).toEqual({ status: 'cancelled' });
 });
 
-test('refuses an oversized file without reading it', async () => {
+test('rejects an oversized file without reading it', async () => {
   const pickedFile = { name: 'video.mp4', sizeInBytes: 20_000_001, readText: jest.fn() };
 
   expect(await pickBackup(createFakeDevice({ pickedFile }))).toEqual({ status: 'oversized' });

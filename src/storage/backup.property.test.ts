@@ -1,17 +1,14 @@
 import fc from 'fast-check';
 
 import type { UserData } from '@/domain/user-data';
-import {
-  PROPERTY_PARAMETERS,
-  textMutatorArbitrary,
-  userDataArbitrary,
-} from '@test/fixtures/user-data-arbitraries';
+import { textMutatorArbitrary, userDataArbitrary } from '@test/fixtures/user-data-arbitraries';
 import { loadStore } from '@test/load-store';
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
 
 import { parseBackup, serializeBackup } from './backup';
 import { mergeBackup, previewImport } from './merge-backup';
 
-fc.configureGlobal(PROPERTY_PARAMETERS);
+fc.configureGlobal({ ...PROPERTY_PARAMETERS, numRuns: 300 });
 
 const EXPORT_TIME = new Date('2027-01-08T09:00:00Z');
 const backupArbitrary = userDataArbitrary.map((userData) => ({

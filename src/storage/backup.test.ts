@@ -1,7 +1,7 @@
 import type { Provider } from '@/domain/provider';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
-import { createUserData } from '@test/fake-storage';
+import { createUserData } from '@test/create-user-data';
 import backupFixture from '@test/fixtures/backup-v1.json';
 
 import { parseBackup, serializeBackup } from './backup';

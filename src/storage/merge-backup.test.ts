@@ -2,9 +2,8 @@ import { createCallLogEntry } from '@/domain/call-log';
 import type { Application, SavedItem } from '@/domain/saved-item';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
-import { createUserData, type UserDataSeed } from '@test/fake-storage';
+import { createBackup, createUserData } from '@test/create-user-data';
 
-import type { Backup } from './backup';
 import { mergeBackup, previewImport } from './merge-backup';
 
 const provider = createProvider({ id: 'cz-1' });
@@ -12,10 +11,6 @@ const olderApplication: Application = { status: 'applied', date: '2026-11-01' };
 const newerApplication: Application = { status: 'accepted', date: '2026-12-01' };
 const olderCall = createCallLogEntry({ kind: 'call', createdAt: '2026-11-01T09:00:00.000Z', text: '' });
 const newerCall = createCallLogEntry({ kind: 'call', createdAt: '2026-12-01T09:00:00.000Z', text: '' });
-
-function createBackup(seed: UserDataSeed, exportedAt = '2027-01-07T09:00:00.000Z'): Backup {
-  return { ...createUserData(seed), exportedAt };
-}
 
 test.each<[string, Partial<SavedItem>, Partial<SavedItem>, object]>([
   ['fills an empty note', {}, { note: 'B' }, { note: 'B', callLog: [] }],

@@ -2,7 +2,7 @@ import type { SavedItem } from '@/domain/saved-item';
 import type { UserData } from '@/domain/user-data';
 
 import type { Backup } from './backup';
-import { mergeSavedItems, selectLater } from './merge-saved-items';
+import { mergeSavedItems, selectLaterValue } from './merge-saved-items';
 import { listChangedKeys } from './records';
 
 /** What an import would do. The three lists partition the backup's items. */
@@ -30,7 +30,7 @@ export function mergeBackup(current: UserData, backup: Backup): UserData {
   return {
     settings: areSettingsImported ? backup.settings : current.settings,
     savedItems,
-    keptResult: selectLater(current.keptResult, backup.keptResult),
+    keptResult: selectLaterValue(current.keptResult, backup.keptResult),
     checkedItemIds: hasNewCheckedItems ? checkedItemIds : current.checkedItemIds,
   };
 }

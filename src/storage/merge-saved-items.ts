@@ -2,7 +2,10 @@ import { addCallLogEntries, createCallLogEntry } from '@/domain/call-log';
 import type { SavedItem } from '@/domain/saved-item';
 
 /** Returns the value with the later ISO `date`; on a tie, `current`. */
-export function selectLater<T extends { date: string }>(current: T | null, incoming: T | null): T | null {
+export function selectLaterValue<T extends { date: string }>(
+  current: T | null,
+  incoming: T | null,
+): T | null {
   if (current === null) return incoming;
   return incoming !== null && incoming.date > current.date ? incoming : current;
 }
@@ -24,7 +27,7 @@ export function mergeSavedItems(
   incomingTimestamp: string,
 ): SavedItem {
   const note = current.note || incoming.note;
-  const application = selectLater(current.application, incoming.application);
+  const application = selectLaterValue(current.application, incoming.application);
   const callLog = addCallLogEntries(current.callLog, incoming.callLog);
   const followUpDate = current.followUpDate ?? incoming.followUpDate;
 

@@ -1,15 +1,12 @@
 import fc from 'fast-check';
 
 import { serializeUserData } from '@test/fake-storage';
-import {
-  PROPERTY_PARAMETERS,
-  textMutatorArbitrary,
-  userDataArbitrary,
-} from '@test/fixtures/user-data-arbitraries';
+import { textMutatorArbitrary, userDataArbitrary } from '@test/fixtures/user-data-arbitraries';
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
 
 import { parseRecords } from './parse-records';
 
-fc.configureGlobal(PROPERTY_PARAMETERS);
+fc.configureGlobal({ ...PROPERTY_PARAMETERS, numRuns: 300 });
 
 const invalidTextArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),

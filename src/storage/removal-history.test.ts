@@ -1,7 +1,8 @@
 import { createCallLogEntry } from '@/domain/call-log';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
-import { createFakeStorage, createUserData } from '@test/fake-storage';
+import { createBackup } from '@test/create-user-data';
+import { createFakeStorage } from '@test/fake-storage';
 import { loadStore } from '@test/load-store';
 
 const provider = createProvider({ id: 'cz-1' });
@@ -66,7 +67,7 @@ test('saving a provider again restores a dismissed removal', async () => {
   expect((await reloadState()).savedItems.get('cz-1')).toEqual(firstItem);
 });
 
-test('saving a provider again ends the offer to undo its removal', async () => {
+test('saving a provider again clears removedItem', async () => {
   const { actions, getState } = await loadStore(createFakeStorage({ userData }));
   actions.removeSavedItem('cz-1');
 
@@ -88,11 +89,11 @@ test('a new note on a removed provider moves the old note to the call log', asyn
 });
 
 test('importing a removed provider keeps both notes', async () => {
-  const backupData = createUserData({ savedItems: [createSavedItem({ provider, note: 'Ze zálohy' })] });
+  const backup = createBackup({ savedItems: [createSavedItem({ provider, note: 'Ze zálohy' })] });
   const { actions, reloadState } = await loadStore(createFakeStorage({ userData }));
   actions.removeSavedItem('cz-1');
 
-  actions.importBackup({ ...backupData, exportedAt: '2027-01-07T09:00:00.000Z' });
+  actions.importBackup(backup);
   actions.undoRemoval();
 
   expect((await reloadState()).savedItems.get('cz-1')).toMatchObject({

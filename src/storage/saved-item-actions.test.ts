@@ -8,7 +8,7 @@ const provider = createProvider({ id: 'cz-1' });
 
 test.each([
   ['trimmed', '  Volno od března \n', 'Volno od března'],
-  ['cut after 500 code points', '🙂'.repeat(520), '🙂'.repeat(500)],
+  ['truncated after 500 code points', '🙂'.repeat(520), '🙂'.repeat(500)],
 ])('a first note is stored %s', async (_description, text, expectedNote) => {
   const { actions, reloadState } = await loadStore();
 
@@ -89,7 +89,7 @@ describe('the provider copy', () => {
   const kolinSite = createSite();
   const nymburkSite = createSite({ town: 'Nymburk', districtId: 'CZ0208' });
 
-  test('holds the last listed details once a changed provider is dropped', async () => {
+  test('is refreshed without changing the note', async () => {
     const savedItems = [createSavedItem({ provider, note: 'Volno' })];
     const { actions, reloadState } = await loadStore(createFakeStorage({ userData: { savedItems } }));
 

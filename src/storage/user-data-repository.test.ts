@@ -1,5 +1,6 @@
 import { createSavedItem } from '@test/create-saved-item';
-import { createFakeStorage, createUserData } from '@test/fake-storage';
+import { createUserData } from '@test/create-user-data';
+import { createFakeStorage } from '@test/fake-storage';
 
 import { getSavedItemKey, SETTINGS_KEY } from './records';
 import { createUserDataRepository } from './user-data-repository';

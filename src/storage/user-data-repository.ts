@@ -29,7 +29,7 @@ export function createUserDataRepository(storage: KeyValueStorage): UserDataRepo
   let pendingQuarantineEntries: StorageEntry[] = [];
   let hasUnfinishedWrite = false;
 
-  async function readInBatches(keys: string[]): Promise<ParsedRecords> {
+  async function readRecordBatches(keys: string[]): Promise<ParsedRecords> {
     let userData = EMPTY_USER_DATA;
     const invalidEntries: StorageEntry[] = [];
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
@@ -47,7 +47,7 @@ export function createUserDataRepository(storage: KeyValueStorage): UserDataRepo
 
   async function readRecords(): Promise<ParsedRecords> {
     const keys = await storage.getAllKeys();
-    const result = await readInBatches(keys.filter(isRecordKey));
+    const result = await readRecordBatches(keys.filter(isRecordKey));
     if (result.status === 'newer_version') return result;
 
     const quarantinedCount = keys.filter((key) => key.startsWith(QUARANTINE_KEY_PREFIX)).length;
@@ -94,7 +94,7 @@ export function createUserDataRepository(storage: KeyValueStorage): UserDataRepo
    * After a failed write, AsyncStorage on iOS has already changed its in-memory manifest, so a retry succeeds
    * without writing the manifest to disk. Setting and removing a key forces that write.
    */
-  async function runDurably(operation: () => Promise<void>): Promise<void> {
+  async function runDurableWrite(operation: () => Promise<void>): Promise<void> {
     const isRetry = hasUnfinishedWrite;
     hasUnfinishedWrite = true;
     await operation();
@@ -107,7 +107,7 @@ export function createUserDataRepository(storage: KeyValueStorage): UserDataRepo
 
   return {
     readRecords,
-    writeRecords: (keys, userData) => runDurably(() => writeRecords(keys, userData)),
-    deleteAllRecords: () => runDurably(deleteAllRecords),
+    writeRecords: (keys, userData) => runDurableWrite(() => writeRecords(keys, userData)),
+    deleteAllRecords: () => runDurableWrite(deleteAllRecords),
   };
 }

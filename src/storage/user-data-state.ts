@@ -12,7 +12,7 @@ export type SavedItemActions = {
   removeSavedItem: (providerId: string) => void;
   /** Restores `removedItem`, which then becomes the removal before it. */
   undoRemoval: () => void;
-  /** Ends the offer to undo, for every removal so far. */
+  /** Clears `removedItem`, so that no removal so far can be undone. */
   dismissRemoval: () => void;
   /** This and the next four actions save an unsaved provider, unless they change nothing. */
   setNote: (provider: Provider, note: string) => void;
@@ -20,7 +20,7 @@ export type SavedItemActions = {
   addCallLogEntry: (provider: Provider, text: string) => void;
   removeCallLogEntry: (provider: Provider, entryId: string) => void;
   setFollowUpDate: (provider: Provider, followUpDate: string | null) => void;
-  /** Does nothing where `provider` is unsaved, equals the copy, or leads with another district's site. */
+  /** Does nothing where `provider` is unsaved, equals the copy, or has another district's site first. */
   refreshProviderCopy: (provider: Provider) => void;
   importBackup: (backup: Backup) => void;
 };

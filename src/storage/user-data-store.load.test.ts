@@ -54,7 +54,7 @@ test('keeps an unwritten note when load is called again', async () => {
 describe('a corrupt record', () => {
   const entries = { 'opora/saved/cz-1': '{"note":"Vol' };
 
-  test('costs none of the other notes', async () => {
+  test('does not affect the other notes', async () => {
     const savedItems = Array.from({ length: 50 }, () => createSavedItem({ note: 'Zavolat' }));
 
     const { reloadState } = await loadStore(createFakeStorage({ userData: { savedItems }, entries }));
@@ -63,7 +63,7 @@ describe('a corrupt record', () => {
   });
 
   test.each(['opora/settings', 'opora/kept-result', 'opora/checklist'])(
-    'under %s costs no note',
+    'under %s does not affect a note',
     async (key) => {
       const { reloadState } = await loadStore(createFakeStorage({ userData, entries: { [key]: '{' } }));
 
@@ -82,13 +82,13 @@ describe('a corrupt record', () => {
     ['no help types', createItemEntries({}, { types: undefined })],
     ['no sites', createItemEntries({}, { sites: undefined })],
     ['no known help type', createItemEntries({}, { types: ['spa'] })],
-  ])('with %s raises the notice', async (_description, invalidEntries) => {
+  ])('with %s sets the notice', async (_description, invalidEntries) => {
     const { getState } = await loadStore(createFakeStorage({ entries: invalidEntries }));
 
     expect(getState()).toMatchObject({ loadStatus: 'ready', hasCorruptionNotice: true });
   });
 
-  test('raises no notice at the next launch', async () => {
+  test('sets no notice at the next launch', async () => {
     const { reloadState } = await loadStore(createFakeStorage({ entries }));
 
     expect((await reloadState()).hasCorruptionNotice).toBe(false);

@@ -1,7 +1,8 @@
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
+import type { UserDataSeed } from '@test/create-user-data';
 import { createFakeDevice } from '@test/fake-device';
-import { createFakeStorage, type UserDataSeed } from '@test/fake-storage';
+import { createFakeStorage } from '@test/fake-storage';
 import { flushPromises, loadStore } from '@test/load-store';
 
 const provider = createProvider({ id: 'cz-1' });
@@ -65,12 +66,19 @@ test.each([
 });
 
 describe('deleteAllData', () => {
+  const entries = { 'opora/saved/cz-2': '{', 'opora/unknown': '1', 'other-library': '2' };
+
+  test('reports success', async () => {
+    const { actions } = await loadStore(createFakeStorage({ userData, entries }));
+
+    expect(await actions.deleteAllData()).toBe('deleted');
+  });
+
   test('removes exactly the keys of the app', async () => {
-    const entries = { 'opora/saved/cz-2': '{', 'opora/unknown': '1', 'other-library': '2' };
     const storage = createFakeStorage({ userData, entries });
     const { actions } = await loadStore(storage);
 
-    expect(await actions.deleteAllData()).toBe('deleted');
+    await actions.deleteAllData();
 
     expect([...storage.entries.keys()]).toEqual(['other-library']);
   });
@@ -107,7 +115,7 @@ describe('deleteAllData', () => {
   test('leaves nothing of edits that overlap it', async () => {
     const storage = createFakeStorage();
     const { multiSet } = storage;
-    storage.multiSet = (entries) => flushPromises().then(() => multiSet(entries));
+    storage.multiSet = (changes) => flushPromises().then(() => multiSet(changes));
     const { actions } = await loadStore(storage);
 
     actions.setNote(provider, 'Před smazáním');
@@ -139,7 +147,7 @@ describe('deleteAllData', () => {
     expect(getState().loadStatus).toBe('ready');
   });
 
-  test('keeps showing the data that it failed to remove', async () => {
+  test('keeps the state when the storage rejects', async () => {
     const { actions, getState } = await loadStore(createFakeStorage({ userData, isWriteFailing: true }));
 
     expect(await actions.deleteAllData()).toBe('failed');
@@ -147,7 +155,7 @@ describe('deleteAllData', () => {
     expect(getState().savedItems.size).toBe(1);
   });
 
-  test('stays out of the first run when temporary files remain', async () => {
+  test('keeps the settings when temporary files remain', async () => {
     const device = createFakeDevice({ deleteTemporaryFiles: () => Promise.reject(new Error('EBUSY')) });
     const { actions, getState } = await loadStore(createFakeStorage({ userData }), device);
 

@@ -1,7 +1,8 @@
 import { createCallLogEntry } from '@/domain/call-log';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
-import { createFakeStorage, createUserData } from '@test/fake-storage';
+import { createBackup } from '@test/create-user-data';
+import { createFakeStorage } from '@test/fake-storage';
 import { flushPromises, loadStore } from '@test/load-store';
 
 const provider = createProvider({ id: 'cz-1' });
@@ -82,7 +83,7 @@ describe('a failed write', () => {
     expect(getState().writeStatus).toBe('failed');
   });
 
-  test('is completed by a retry', async () => {
+  async function retryFailedWrite() {
     const storage = createFakeStorage({ isWriteFailing: true });
     const { actions, getState, reloadState } = await loadStore(storage);
     actions.setNote(provider, 'Volno');
@@ -91,7 +92,18 @@ describe('a failed write', () => {
 
     await actions.retryWrite();
 
+    return { getState, reloadState };
+  }
+
+  test('is reported as saved after a retry', async () => {
+    const { getState } = await retryFailedWrite();
+
     expect(getState().writeStatus).toBe('saved');
+  });
+
+  test('is completed by a retry', async () => {
+    const { reloadState } = await retryFailedWrite();
+
     expect((await reloadState()).savedItems.get('cz-1')?.note).toBe('Volno');
   });
 
@@ -147,18 +159,28 @@ describe('500 items with full notes', () => {
   });
 });
 
-test('refuses to write a row that Android could not read', async () => {
+describe("a record above Android's row limit", () => {
   const item = createSavedItem({ provider, note: 'Volno' });
-  const callLog = Array.from({ length: 1100 }, (_, index) =>
-    createCallLogEntry({ kind: 'call', createdAt: new Date(index).toISOString(), text: '🙂'.repeat(500) }),
-  );
-  const backup = { ...createUserData({ savedItems: [{ ...item, callLog }] }), exportedAt: item.savedAt };
-  const { actions, getState, reloadState } = await loadStore(
-    createFakeStorage({ userData: { savedItems: [item] } }),
-  );
 
-  actions.importBackup(backup);
+  async function importOversizedItem() {
+    const callLog = Array.from({ length: 1100 }, (_, index) =>
+      createCallLogEntry({ kind: 'call', createdAt: new Date(index).toISOString(), text: '🙂'.repeat(500) }),
+    );
+    const store = await loadStore(createFakeStorage({ userData: { savedItems: [item] } }));
+    store.actions.importBackup(createBackup({ savedItems: [{ ...item, callLog }] }));
+    await flushPromises();
+    return store;
+  }
 
-  expect((await reloadState()).savedItems.get('cz-1')).toEqual(item);
-  expect(getState().writeStatus).toBe('failed');
+  test('does not replace the stored record', async () => {
+    const { reloadState } = await importOversizedItem();
+
+    expect((await reloadState()).savedItems.get('cz-1')).toEqual(item);
+  });
+
+  test('is reported as a failed write', async () => {
+    const { getState } = await importOversizedItem();
+
+    expect(getState().writeStatus).toBe('failed');
+  });
 });

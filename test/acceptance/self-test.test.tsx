@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestions } from '@test/answer-questions';
 import { renderApp } from '@test/render-app';
+import { answerQuestions } from '@test/self-test-steps';
 
 // Without providers, the label of each recommendation ends with this text.
 const RECOMMENDATION = { name: /Poradíme, kde hledat$/ };

@@ -3,7 +3,7 @@ import { MAX_SYNONYM_TARGET_COUNT, MAX_WEIGHT, type SynonymTable } from '@/domai
 import { getWordRank, type SearchTerm } from '@/domain/search-term';
 import { MATCH_RANK } from '@/domain/text-match';
 
-/** Fewer typed letters are the start of too many phrases. */
+/** A shorter query is a prefix of too many phrases. */
 const MIN_PARTIAL_PHRASE_LENGTH = 3;
 
 /** Above any score of a match in the text, so that the editor's order of a phrase's targets decides. */
@@ -37,8 +37,8 @@ export function expandSynonyms(terms: SearchTerm[], synonyms: SynonymTable): Exp
   }
 
   return terms.map((term) => {
-    const termMatches = selectMostSpecific(matches.filter((match) => match.terms.includes(term)));
-    // In "nemůžu dál", the word "dál" is not the start of a name.
+    const termMatches = selectMostSpecificMatches(matches.filter((match) => match.terms.includes(term)));
+    // In "nemůžu dál", the word "dál" must not match as a prefix of a name.
     const isFinished = termMatches.some((match) => match.isComplete && match.terms.length > 1);
     return {
       ...term,
@@ -64,8 +64,8 @@ function matchPhrase(words: string[], queryTerms: SearchTerm[]): Omit<PhraseMatc
   return { terms, isComplete: false, isLiteral: false };
 }
 
-/** In "cena domova", the longer phrase wins, so the word "domova" does not ask for homes. */
-function selectMostSpecific(matches: PhraseMatch[]): PhraseMatch[] {
+/** In "cena domova", the longer phrase wins, so the word "domova" does not match the tags of homes. */
+function selectMostSpecificMatches(matches: PhraseMatch[]): PhraseMatch[] {
   const getSpecificity = ({ terms, isComplete, isLiteral }: PhraseMatch): number =>
     3 * terms.length + Number(isComplete) + Number(isLiteral);
   const maxSpecificity = Math.max(...matches.map(getSpecificity));

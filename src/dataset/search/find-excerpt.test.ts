@@ -1,23 +1,17 @@
-import type { Article } from '@/domain/article';
 import { createSearchTerm } from '@/domain/search-term';
+import { createArticle, createSpans } from '@test/create-article';
 
 import { findArticleExcerpt } from './find-excerpt';
 
-const article: Article = {
-  id: 'example',
-  countryCode: 'CZ',
-  topic: 'costs',
+const article = createArticle({
   title: 'Ceny služeb',
   summary: 'Co se platí',
-  readingMinutes: 1,
   body: [
     { kind: 'heading', text: 'Doprava' },
-    { kind: 'para', spans: [{ text: 'Oběd stojí 100 Kč.', isStrong: false }] },
-    { kind: 'para', spans: [{ text: 'Ceny se liší. Obědy vám dovezou.', isStrong: false }] },
+    { kind: 'para', spans: createSpans('Oběd stojí 100 Kč.') },
+    { kind: 'para', spans: createSpans('Ceny se liší. Obědy vám dovezou.') },
   ],
-  sources: [],
-  updatedAt: '2027-01-08',
-};
+});
 
 test.each([
   ['returns a matching heading', 'dopravu', 'Doprava'],

@@ -37,7 +37,7 @@ describe.each(COUNTRY_CODES)('in %s', (countryCode) => {
     ['záchranka', 'helpline/ambulance'],
     ['155', 'helpline/ambulance'],
     ['táta upadl a nehýbe se', 'helpline/ambulance'],
-  ])('"%s" leads with %s', (query, expected) => {
+  ])('"%s" ranks %s first', (query, expected) => {
     expect(listTargets(query, countryCode)[0]).toBe(expected);
   });
 
@@ -62,7 +62,7 @@ describe.each(COUNTRY_CODES)('in %s', (countryCode) => {
   describe.each(LANGUAGES)('with the language %s', (language) => {
     const { helpTypes, calculators, search } = MESSAGES[language];
 
-    test.each(HELP_TYPES)('the name of %s leads with it', (helpType) => {
+    test.each(HELP_TYPES)('the name of %s ranks it first', (helpType) => {
       expect(listTargets(helpTypes[helpType].name, countryCode)[0]).toBe(`help_type/${helpType}`);
     });
 
@@ -83,7 +83,7 @@ test.each([
   ['CZ', '116 123', 'helpline/psychological-first-aid'],
   ['SK', 'už naozaj nevládzem', 'helpline/nezabudka'],
   ['SK', '0800 800 566', 'helpline/nezabudka'],
-] as const)('in %s, "%s" leads with the crisis line', (countryCode, query, expected) => {
+] as const)('in %s, "%s" ranks the crisis line first', (countryCode, query, expected) => {
   expect(listTargets(query, countryCode)[0]).toBe(expected);
 });
 

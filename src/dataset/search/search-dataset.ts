@@ -49,7 +49,7 @@ function runQuery({ directories, content }: Dataset, origin: District, query: st
   };
 }
 
-/** A mere mention in an article must not push the providers off the screen. */
+/** Only `strongTargets` precede the providers, so that matches in article bodies do not displace them. */
 function orderGroups(contentGroups: ContentGroup[], providerGroups: ProviderGroup[]): ResultGroup[] {
   if (providerGroups.length === 0) return contentGroups;
 

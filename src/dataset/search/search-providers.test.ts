@@ -1,25 +1,24 @@
 import type { Provider } from '@/domain/provider';
 import { createDataset } from '@test/create-dataset';
+import { createMunicipality } from '@test/create-municipality';
 import { createProvider, createSite } from '@test/create-provider';
 
 import { searchDataset } from './search-dataset';
 import { loadIndexedListing } from './search-providers';
 import { findDistrict } from '../districts';
 
-const [KOLIN, NYMBURK, KLADNO, TACHOV, NACHOD, BRNO] = [
-  'CZ0204',
-  'CZ0208',
-  'CZ0203',
-  'CZ0327',
-  'CZ0523',
-  'CZ0642',
-];
+const KOLIN = 'CZ0204';
+const NYMBURK = 'CZ0208';
+const KLADNO = 'CZ0203';
+const TACHOV = 'CZ0327';
+const NACHOD = 'CZ0523';
+const BRNO = 'CZ0642';
 
 /** Returns "area/provider id" for each result of a search from Kolín. */
 function listResults(query: string, providers: Partial<Provider>[]): string[] {
   const dataset = createDataset({
     providers: providers.map(createProvider),
-    municipalities: [{ name: 'Slaný', districtId: KLADNO, population: 100, postalCodes: [] }],
+    municipalities: [createMunicipality({ name: 'Slaný', districtId: KLADNO })],
   });
   const { groups } = searchDataset(dataset, findDistrict(dataset, KOLIN)!, query);
   return groups

@@ -7,7 +7,7 @@ import { sortByScore } from './sort-by-score';
 
 const PROVIDER_AREAS = ['district', 'neighbours', 'country'] as const;
 
-/** It holds entries of the search index, so that only the rows on screen load their district's listings. */
+/** `entryIndexes` refer to the search index, so that only rendered rows load their district's listings. */
 export type ProviderGroup = { id: (typeof PROVIDER_AREAS)[number]; entryIndexes: number[] };
 
 /** Lists each provider that matches all of `terms` once, in the nearest area. Equal scores go nearest first. */
@@ -27,11 +27,12 @@ export function searchProviders(
   };
   const listedFlags = new Uint8Array(entryCount);
 
-  function claimProvider(entryIndex: number): boolean {
+  /** Returns false if the provider of `entryIndex` is already marked. */
+  function markProviderListed(entryIndex: number): boolean {
     const firstEntryIndex = firstEntryIndexes[entryIndex] ?? entryIndex;
-    const isFirstClaim = listedFlags[firstEntryIndex] === 0;
+    const isFirstOccurrence = listedFlags[firstEntryIndex] === 0;
     listedFlags[firstEntryIndex] = 1;
-    return isFirstClaim;
+    return isFirstOccurrence;
   }
 
   const groups = PROVIDER_AREAS.map((id) => {
@@ -40,12 +41,12 @@ export function searchProviders(
       const { start = 0, end = 0 } = districtRanges[districtId] ?? {};
       for (let index = start; index < end; index += 1) if (scores[index]) matchIndexes.push(index);
     }
-    return { id, entryIndexes: sortByScore(matchIndexes, scores).filter(claimProvider) };
+    return { id, entryIndexes: sortByScore(matchIndexes, scores).filter(markProviderListed) };
   });
   return groups.filter((group) => group.entryIndexes.length > 0);
 }
 
-/** Sums the scores of the entries that match every term. Returns null as soon as no entry is left. */
+/** Sums the scores of the entries that match every term. Returns null as soon as no entry matches. */
 function scoreListings({ searchIndex }: Directory, terms: ExpandedTerm[]): Uint16Array | null {
   const [firstTerm, ...otherTerms] = terms;
   if (!firstTerm) return null;

@@ -1,19 +1,19 @@
 import { createDataset } from '@test/create-dataset';
+import { createMunicipality } from '@test/create-municipality';
 import { createProvider } from '@test/create-provider';
 
 import { searchDataset } from './search-dataset';
 import { findDistrict } from '../districts';
 
-const village = { name: 'Velim', districtId: 'CZ0204', population: 100, postalCodes: [] };
 const dataset = createDataset({
   providers: [
     createProvider({ name: 'Charita Dub', types: ['home_care'] }),
     createProvider({ countryCode: 'SK' }),
   ],
   municipalities: [
-    village,
-    { ...village, name: 'Lhota' },
-    { ...village, name: 'Lhota', districtId: 'CZ0208' },
+    createMunicipality({ name: 'Velim' }),
+    createMunicipality({ name: 'Lhota' }),
+    createMunicipality({ name: 'Lhota', districtId: 'CZ0208' }),
   ],
 });
 
@@ -43,10 +43,10 @@ test('suggests the district of a village without a provider', () => {
   expect(getSuggestion('pečovatelka Velim', 'CZ0100')).toBe('pečovatelka okres Kolín');
 });
 
-test('prefers the namesake in the chosen district', () => {
+test('resolves a duplicate municipality name to the chosen district', () => {
   expect(getSuggestion('Lhota')).toBe('okres Kolín');
 });
 
-test('does not guess among namesakes elsewhere', () => {
+test('suggests nothing for a duplicate municipality name outside the chosen district', () => {
   expect(getSuggestion('Lhota', 'CZ0100')).toBeNull();
 });

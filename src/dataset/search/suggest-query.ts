@@ -46,7 +46,7 @@ export function suggestQuery(
     .join(' ');
 }
 
-/** A village without a provider is served from its district. Namesakes outside `origin` are ambiguous. */
+/** A village without a provider is served from its district. A duplicate name outside `origin` is ambiguous. */
 function formatTownDistrict(townKey: string, directory: Directory, origin: District): string | undefined {
   if (isDistrictName(townKey, directory)) return undefined;
 

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
+
 import { calculateMonthlyPrice, estimateCzechHomeCost, estimateSlovakHomeCost } from './home-cost';
 import { compileContent } from '../../../pipeline/content/compile-content';
 
+fc.configureGlobal(PROPERTY_PARAMETERS);
+
 const { CZ, SK } = compileContent().countries;
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 2000 };
 const SLOVAK_INPUT = {
   price: 750_00,
   income: 600_00,
@@ -57,7 +60,6 @@ describe('in Czechia', () => {
   test('every resident keeps at least 15 % of the income', () => {
     fc.assert(
       fc.property(czechEstimates, ({ remainingIncome, income }) => remainingIncome * 100 >= income * 15),
-      PROPERTY_OPTIONS,
     );
   });
 });
@@ -102,7 +104,6 @@ describe('in Slovakia', () => {
         slovakEstimates,
         ({ remainingIncome, income }) => remainingIncome >= Math.min(income, 73_81),
       ),
-      PROPERTY_OPTIONS,
     );
   });
 
@@ -111,7 +112,6 @@ describe('in Slovakia', () => {
       fc.property(slovakEstimates, ({ childDuty, uncoveredAmount }) => {
         expect((childDuty?.maxPayment ?? 0) + (childDuty?.residentDebt ?? 0)).toBe(uncoveredAmount);
       }),
-      PROPERTY_OPTIONS,
     );
   });
 });
@@ -122,14 +122,12 @@ describe('in either country', () => {
   test('the payment plus the uncovered amount is the price', () => {
     fc.assert(
       fc.property(estimates, ({ payment, uncoveredAmount, price }) => payment + uncoveredAmount === price),
-      PROPERTY_OPTIONS,
     );
   });
 
   test('the payment plus the remaining income is the income', () => {
     fc.assert(
       fc.property(estimates, ({ payment, remainingIncome, income }) => payment + remainingIncome === income),
-      PROPERTY_OPTIONS,
     );
   });
 
@@ -138,7 +136,6 @@ describe('in either country', () => {
     (part) => {
       fc.assert(
         fc.property(estimates, (estimate) => Number.isInteger(estimate[part]) && estimate[part] >= 0),
-        PROPERTY_OPTIONS,
       );
     },
   );

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 
+import { PROPERTY_PARAMETERS } from '@test/property-parameters';
+
 import { formatMoney } from '../money';
 import { parseAmount } from './parse-amount';
 
+fc.configureGlobal(PROPERTY_PARAMETERS);
+
 const RANGE = { min: 100, max: 1_000_000 };
-const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 2000 };
 
 test.each([
   ['18500', 18_500_00],
@@ -70,7 +73,6 @@ test.each(['CZ', 'SK'] as const)('reads back every amount that the app formats f
         amount,
       });
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
@@ -84,19 +86,19 @@ test('reads the same whole amount in every notation', () => {
 
       expect(parseAmount(text, 'CZ', RANGE)).toMatchObject({ amount: crowns * 100 });
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
-test('returns only a non-negative integer within the limit for any text', () => {
-  const texts = fc.string({ unit: fc.constantFrom(...'0123456789 .,-eKč€'), maxLength: 24 });
+test('every valid amount is a non-negative integer within the limit', () => {
+  const validResults = fc
+    .string({ unit: fc.constantFrom(...'0123456789 .,-eKč€'), maxLength: 24 })
+    .map((text) => parseAmount(text, 'CZ', RANGE))
+    .filter((result) => result.status === 'valid');
 
   fc.assert(
-    fc.property(texts, (text) => {
-      const { amount } = { amount: 0, ...parseAmount(text, 'CZ', RANGE) };
-
-      return Number.isInteger(amount) && amount >= 0 && amount <= 10_000_000_00;
-    }),
-    PROPERTY_OPTIONS,
+    fc.property(
+      validResults,
+      ({ amount }) => Number.isInteger(amount) && amount >= 0 && amount <= 10_000_000_00,
+    ),
   );
 });

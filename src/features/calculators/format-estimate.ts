@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { CostSplit } from '@/domain/calculators/home-cost';
 import { CENTS_PER_UNIT, type Cents } from '@/domain/calculators/integer-math';
 import type { CountryCode } from '@/domain/country';
 import { formatMoney } from '@/domain/money';
@@ -29,5 +30,15 @@ export function formatPendingSummary(t: TFunction, hasInvalidInput: boolean): Su
   return {
     label: t('calculators.estimate'),
     value: t(hasInvalidInput ? 'calculators.invalidInput' : 'calculators.missingInput'),
+  };
+}
+
+export function formatCostSummary(t: TFunction, split: CostSplit, countryCode: CountryCode): Summary {
+  const balancePart = split.uncoveredAmount > 0 ? 'uncoveredAmount' : 'remainingIncome';
+  return {
+    label: t('calculators.homeCost.summary', { amount: formatCents(split.payment, countryCode) }),
+    value: t(`calculators.homeCost.balance.${balancePart}`, {
+      amount: formatCents(split[balancePart], countryCode),
+    }),
   };
 }

@@ -36,7 +36,7 @@ describe('first run', () => {
     expect(screen.getByRole('heading', { name: 'Brezno' })).toBeOnTheScreen();
   });
 
-  test('leaves no screen behind Home', async () => {
+  test('makes Home the root of the navigation stack', async () => {
     const { user } = await renderApp({ storage: createFakeStorage() });
 
     await user.press(screen.getByRole('button', { name: /^Česko/ }));

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createProvider } from '@test/create-provider';
-import { flushPendingWork, PRESOV_SETTINGS, renderApp } from '@test/render-app';
+import { flushPendingWork, PRESOV_SETTINGS, renderApp, type RenderAppOptions } from '@test/render-app';
 
-async function renderSearch(query: string, options: Parameters<typeof renderApp>[0] = {}) {
+async function renderSearch(query: string, options: RenderAppOptions = {}) {
   const app = await renderApp({ initialUrl: '/search', ...options });
   await app.user.paste(screen.getByRole('searchbox'), query);
   await flushPendingWork();

@@ -2,17 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import { answerQuestions } from '@test/answer-questions';
 import { flushPendingWork, renderApp } from '@test/render-app';
-
-async function openSelfTest() {
-  const { user } = await renderApp();
-  await user.press(screen.getByRole('button', { name: /^Jsem pečující\?/ }));
-  return user;
-}
+import { answerQuestions, openSelfTest } from '@test/self-test-steps';
 
 test('preselects no answer', async () => {
-  const user = await openSelfTest();
+  const { user } = await openSelfTest();
 
   await answerQuestions(user, ['Ano']);
 
@@ -26,7 +20,7 @@ test('disables Next until the question is answered', async () => {
 });
 
 test('Back keeps the answer already given', async () => {
-  const user = await openSelfTest();
+  const { user } = await openSelfTest();
   await answerQuestions(user, ['Částečně']);
 
   await user.press(screen.getByRole('button', { name: 'Zpět' }));
@@ -35,7 +29,7 @@ test('Back keeps the answer already given', async () => {
 });
 
 test('announces each question to screen readers', async () => {
-  const user = await openSelfTest();
+  const { user } = await openSelfTest();
 
   await answerQuestions(user, ['Ne', 'Ne']);
   await flushPendingWork();
@@ -53,7 +47,7 @@ test('asks in the interface language', async () => {
 
 describe('leaving', () => {
   test('needs no confirmation before the first answer', async () => {
-    const user = await openSelfTest();
+    const { user } = await openSelfTest();
 
     await user.press(screen.getByRole('button', { name: 'Zavřít' }));
 
@@ -61,7 +55,7 @@ describe('leaving', () => {
   });
 
   test('needs confirmation for the pop action of the iOS back gesture', async () => {
-    const user = await openSelfTest();
+    const { user } = await openSelfTest();
     await answerQuestions(user, ['Ano']);
 
     act(() => router.dismiss());
@@ -70,7 +64,7 @@ describe('leaving', () => {
   });
 
   test('stays on the question when cancelled', async () => {
-    const user = await openSelfTest();
+    const { user } = await openSelfTest();
     await answerQuestions(user, ['Ano']);
 
     await user.press(screen.getByRole('button', { name: 'Zavřít' }));
@@ -90,7 +84,7 @@ describe('leaving', () => {
   });
 
   test('discards the answers when confirmed', async () => {
-    const user = await openSelfTest();
+    const { user } = await openSelfTest();
     await user.press(screen.getByRole('radio', { name: 'Ano' }));
 
     await user.press(screen.getByRole('button', { name: 'Zavřít' }));

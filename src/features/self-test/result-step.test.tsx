@@ -1,16 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { answerQuestions, type AnswerLabel } from '@test/answer-questions';
 import { createProvider } from '@test/create-provider';
-import { renderApp } from '@test/render-app';
+import type { RenderAppOptions } from '@test/render-app';
+import { answerQuestions, type AnswerLabel, openSelfTest } from '@test/self-test-steps';
 
 const NEGATIVE_ANSWERS: AnswerLabel[] = ['Ne', 'Ne', 'Ne', 'Ne', 'Ne', 'Ne', 'Ne', 'Ne'];
 const RESPITE_ANSWERS: AnswerLabel[] = ['Ne', 'Ne', 'Ne', 'Ano', 'Ne', 'Ne', 'Ne', 'Ne'];
 
-async function completeSelfTest(answers: AnswerLabel[], options?: Parameters<typeof renderApp>[0]) {
-  const app = await renderApp(options);
-  await app.user.press(screen.getByRole('button', { name: /^Jsem pečující\?/ }));
+async function completeSelfTest(answers: AnswerLabel[], options?: RenderAppOptions) {
+  const app = await openSelfTest(options);
   await answerQuestions(app.user, answers);
   return app;
 }

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestions } from '@test/answer-questions';
 import { pressHardwareBack } from '@test/hardware-back';
 import { renderApp } from '@test/render-app';
+import { answerQuestions, openSelfTest } from '@test/self-test-steps';
 
 describe('hardware back', () => {
   async function answerYes(questionCount: number) {
-    const { user } = await renderApp();
-    await user.press(screen.getByRole('button', { name: /^Jsem pečující\?/ }));
+    const { user } = await openSelfTest();
     await answerQuestions(user, Array(questionCount).fill('Ano'));
     return user;
   }

@@ -17,10 +17,11 @@ import { Section } from '@/ui/section';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 
-import { AmountField, useAmountInput } from '../amount-field';
+import { AmountField } from '../amount-field';
 import { CalculatorLayout } from '../calculator-layout';
 import { formatDegree, formatPendingSummary, type Summary } from '../format-estimate';
 import { formatSlovakAllowanceSummary, SlovakAllowanceBreakdown } from './slovak-allowance-result';
+import { useAmountInput } from '../use-amount-input';
 
 const SERVICE_COST_RANGE = { min: 0, max: 3000 };
 

@@ -7,7 +7,7 @@ import { Notice } from '@/ui/notice';
 
 import { BreakdownNote, BreakdownRow } from '../breakdown';
 import { formatCents } from '../format-estimate';
-import { CostSplitCard } from './cost-split';
+import { CostSplitCard } from './cost-split-card';
 
 export function CzechHomeCostBreakdown({ estimate }: { estimate: CzechHomeCostEstimate }): ReactNode {
   const { t } = useTranslation();

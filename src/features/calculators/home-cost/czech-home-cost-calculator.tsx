@@ -11,11 +11,11 @@ import { RowGroup } from '@/ui/row-group';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 
-import { AmountField, useAmountInput } from '../amount-field';
+import { AmountField } from '../amount-field';
 import { CalculatorLayout } from '../calculator-layout';
-import { formatPendingSummary, formatRomanNumeral } from '../format-estimate';
-import { formatCostSummary } from './cost-split';
+import { formatCostSummary, formatPendingSummary, formatRomanNumeral } from '../format-estimate';
 import { CzechHomeCostBreakdown } from './czech-home-cost-breakdown';
+import { useAmountInput } from '../use-amount-input';
 
 const PRICE_PERIODS = ['day', 'month'] as const;
 const DAILY_PRICE_RANGE = { min: 50, max: 1000 };

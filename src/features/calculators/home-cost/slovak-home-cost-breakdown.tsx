@@ -8,7 +8,7 @@ import { Notice } from '@/ui/notice';
 
 import { BreakdownNote, BreakdownRow } from '../breakdown';
 import { formatCents } from '../format-estimate';
-import { CostSplitCard } from './cost-split';
+import { CostSplitCard } from './cost-split-card';
 
 type EstimateProps = { estimate: SlovakHomeCostEstimate };
 

@@ -10,11 +10,11 @@ import { Notice } from '@/ui/notice';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
 
-import { AmountField, useAmountInput } from '../amount-field';
+import { AmountField } from '../amount-field';
 import { CalculatorLayout } from '../calculator-layout';
-import { formatPendingSummary, type Summary } from '../format-estimate';
-import { formatCostSummary } from './cost-split';
+import { formatCostSummary, formatPendingSummary, type Summary } from '../format-estimate';
 import { SlovakHomeCostBreakdown } from './slovak-home-cost-breakdown';
+import { useAmountInput } from '../use-amount-input';
 
 const PRICE_RANGE = { min: 150, max: 4000 };
 const INCOME_RANGE = { min: 100, max: 5000 };

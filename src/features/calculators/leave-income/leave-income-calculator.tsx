@@ -15,10 +15,11 @@ import { Section } from '@/ui/section';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { TextField } from '@/ui/text-field';
 
-import { AmountField, useAmountInput } from '../amount-field';
+import { AmountField } from '../amount-field';
 import { CalculatorLayout } from '../calculator-layout';
 import { formatCents, formatPendingSummary } from '../format-estimate';
 import { LeaveIncomeBreakdown } from './leave-income-breakdown';
+import { useAmountInput } from '../use-amount-input';
 
 const ESTIMATORS = { CZ: estimateCzechLeaveIncome, SK: estimateSlovakLeaveIncome };
 

@@ -27,7 +27,7 @@ test.each([
   expect(screen.queryAllByText('Článek je starší než rok')).toHaveLength(expectedCount);
 });
 
-test('a tick advances the progress of its checklist', async () => {
+test('checking an item advances the progress of its checklist', async () => {
   const { user } = await renderApp({ initialUrl });
 
   await user.press(screen.getByRole('checkbox', { name: /^Zkontrolujte léky/ }));
@@ -35,7 +35,7 @@ test('a tick advances the progress of its checklist', async () => {
   expect(screen.getByRole('progressbar', { name: 'Hotovo 1 ze 3' })).toBeOnTheScreen();
 });
 
-test('a tick survives a restart', async () => {
+test('a checked item survives a restart', async () => {
   const { user, restartApp } = await renderApp({ initialUrl });
   await user.press(screen.getByRole('checkbox', { name: /^Zkontrolujte léky/ }));
 
@@ -67,7 +67,7 @@ test.each([
 test.each([
   [/^Zavolat Linka první psychické pomoci/, 'tel:116123'],
   [/^Zákon č. 108\/2006/, 'https://e-sbirka.gov.cz/eli/cz/sb/2006/108'],
-])('the link %s hands %s to the phone', async (name, expectedUrl) => {
+])('the link %s opens %s', async (name, expectedUrl) => {
   const { user, device } = await renderApp({ initialUrl: '/article/when-you-cannot-go-on' });
 
   await user.press(screen.getByRole('button', { name }));

@@ -1,12 +1,8 @@
-import type { Article, TextSpan } from '@/domain/article';
 import type { Helpline } from '@/domain/helpline';
 import { I18N_INSTANCES } from '@/i18n/i18n';
+import { createArticle, createSpans } from '@test/create-article';
 
 import { formatSharedArticle, listUtterances } from './article-text';
-
-function createSpans(text: string): TextSpan[] {
-  return [{ text, isStrong: false }];
-}
 
 const HELPLINES: Helpline[] = [
   {
@@ -21,13 +17,8 @@ const HELPLINES: Helpline[] = [
   },
 ];
 
-const ARTICLE: Article = {
-  id: 'invented',
-  countryCode: 'CZ',
-  topic: 'benefits',
+const ARTICLE = createArticle({
   title: 'Titulek',
-  summary: 'Shrnutí',
-  readingMinutes: 1,
   updatedAt: '2027-01-08',
   sources: [{ title: 'Zákon', url: 'https://example.org/act' }],
   body: [
@@ -40,7 +31,7 @@ const ARTICLE: Article = {
     { kind: 'link', text: 'Web', target: { kind: 'web', url: 'https://example.org' } },
     { kind: 'link', text: 'Odhad', target: { kind: 'calculator', calculatorId: 'allowance' } },
   ],
-};
+});
 
 test('shared text has every block that is useful outside the app', () => {
   const text = formatSharedArticle(I18N_INSTANCES.cs.t, ARTICLE, HELPLINES);

@@ -3,13 +3,13 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Device } from '@/device/device';
 import { createFakeDevice } from '@test/fake-device';
-import { PRESOV_SETTINGS, renderApp } from '@test/render-app';
+import { PRESOV_SETTINGS, renderApp, type RenderAppOptions } from '@test/render-app';
 
 const initialUrl = '/article/when-you-cannot-go-on';
 const FIRST_PARAGRAPH = 'Zavolejte hned teď. Tady vás vyslechnou ve dne i v noci a zdarma.';
 
 /** Starts reading on a device where an utterance lasts until `finishUtterance` is called. */
-async function startReading(options: Parameters<typeof renderApp>[0] = {}) {
+async function startReading(options: RenderAppOptions = {}) {
   let resolveUtterance: (result: 'finished') => void;
   const speakText = jest.fn<ReturnType<Device['speakText']>, [string, string]>(
     () => new Promise((resolve) => (resolveUtterance = resolve)),
@@ -109,11 +109,13 @@ test('resumes at the interrupted block', async () => {
 });
 
 test('offers to read again after the last block', async () => {
-  const { user } = await renderApp({ initialUrl });
+  const { user, device } = await renderApp({ initialUrl });
 
   await user.press(screen.getByRole('button', { name: 'Přečíst nahlas' }));
 
   expect(await screen.findByRole('button', { name: 'Přečíst nahlas' })).toBeOnTheScreen();
+  // The button has the same label before reading starts.
+  expect(device.spokenTexts).toContain(FIRST_PARAGRAPH);
 });
 
 test('shows a failure of the speech engine', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
-import { loadStore } from '@test/load-store';
+import { readStoredItem } from '@test/load-store';
 import { flushPendingWork, renderApp } from '@test/render-app';
 
 const provider = createProvider({ name: 'Centrum Lípa', phones: ['+420200000001'] });
@@ -78,7 +78,7 @@ describe('removal', () => {
     expect(await screen.findByText('Zatím tu nic není')).toBeOnTheScreen();
   });
 
-  async function removeThenUndo() {
+  async function undoItemRemoval() {
     const { user, storage } = await renderSaved();
     await user.press(screen.getByRole('button', { name: /^Odebrat z uložených/ }));
     await screen.findByText('Zatím tu nic není');
@@ -88,15 +88,15 @@ describe('removal', () => {
   }
 
   test('undo shows the note again', async () => {
-    await removeThenUndo();
+    await undoItemRemoval();
 
     expect(screen.getByText('Volno od března')).toBeOnTheScreen();
   });
 
   test('undo stores the whole item again', async () => {
-    const { getState } = await loadStore(await removeThenUndo());
+    const storage = await undoItemRemoval();
 
-    expect(getState().savedItems.get(provider.id)).toEqual(item);
+    expect(await readStoredItem(storage, provider.id)).toEqual(item);
   });
 });
 

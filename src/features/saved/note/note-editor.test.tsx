@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
 import type { FakeStorage } from '@test/fake-storage';
-import { loadStore } from '@test/load-store';
+import { readStoredItem } from '@test/load-store';
 import { flushPendingWork, renderApp } from '@test/render-app';
 
 const provider = createProvider();
@@ -20,8 +20,7 @@ function getInput() {
 }
 
 async function readStoredNote(storage: FakeStorage) {
-  const { getState } = await loadStore(storage);
-  return getState().savedItems.get(provider.id)?.note;
+  return (await readStoredItem(storage, provider.id))?.note;
 }
 
 describe('typing', () => {

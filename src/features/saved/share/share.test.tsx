@@ -4,7 +4,7 @@ import { createCallLogEntry } from '@/domain/call-log';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
 import { createFakeDevice } from '@test/fake-device';
-import { renderApp } from '@test/render-app';
+import { renderApp, type RenderAppOptions } from '@test/render-app';
 
 const provider = createProvider({
   phones: ['+420200000001'],
@@ -34,7 +34,7 @@ Kdy se znovu ozvat: 1. 2. 2027
 Hovor 5. 12. 2026: Plno`;
 const FOOTER_TEXT = '\n\nZ aplikace Opora, 8. 1. 2027';
 
-async function pressShare(options: Parameters<typeof renderApp>[0] = {}) {
+async function pressShare(options: RenderAppOptions = {}) {
   const app = await renderApp({
     providers: [provider],
     savedItems: [item],

@@ -5,7 +5,7 @@ import type { SavedItem } from '@/domain/saved-item';
 import { createProvider } from '@test/create-provider';
 import { createSavedItem } from '@test/create-saved-item';
 import type { FakeStorage } from '@test/fake-storage';
-import { loadStore } from '@test/load-store';
+import { readStoredItem } from '@test/load-store';
 import { renderApp } from '@test/render-app';
 
 const provider = createProvider();
@@ -26,13 +26,8 @@ async function startEntry(overrides?: Partial<SavedItem>) {
   return { ...app, input: screen.getByLabelText('Zápis z hovoru') };
 }
 
-async function readStoredItem(storage: FakeStorage) {
-  const { getState } = await loadStore(storage);
-  return getState().savedItems.get(provider.id);
-}
-
 async function readStoredTexts(storage: FakeStorage) {
-  return (await readStoredItem(storage))?.callLog.map((entry) => entry.text);
+  return (await readStoredItem(storage, provider.id))?.callLog.map((entry) => entry.text);
 }
 
 test('a call without text is logged with its date', async () => {
@@ -113,7 +108,7 @@ describe('next follow-up', () => {
       within(screen.getByLabelText('Kdy se ozvete příště?')).getByRole('button', { name: answer }),
     );
 
-    expect(await readStoredItem(storage)).toMatchObject({ followUpDate: expectedDate });
+    expect(await readStoredItem(storage, provider.id)).toMatchObject({ followUpDate: expectedDate });
   });
 
   test('a call before the follow-up date asks nothing', async () => {

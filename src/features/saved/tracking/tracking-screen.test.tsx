@@ -89,13 +89,13 @@ describe('follow-up', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('it is due on its own day', async () => {
+  test('is due on its own day', async () => {
     await renderTracking({ followUpDate: '2027-01-08' });
 
     expect(screen.getByText('Je čas se ozvat (od 8. 1. 2027)')).toBeOnTheScreen();
   });
 
-  test('it can be cleared', async () => {
+  test('can be cleared', async () => {
     const { user } = await renderTracking({ followUpDate: '2027-02-01' });
 
     await user.press(screen.getByRole('button', { name: 'Zrušit připomínku' }));

@@ -5,12 +5,12 @@ import { createBackupFile, createPickedFile } from '@test/create-picked-file';
 import { createSavedItem } from '@test/create-saved-item';
 import { createFakeDevice } from '@test/fake-device';
 import { createFakeStorage } from '@test/fake-storage';
-import { PRESOV_SETTINGS, renderApp } from '@test/render-app';
+import { PRESOV_SETTINGS, renderApp, type RenderAppOptions } from '@test/render-app';
 
 const savedItem = createSavedItem({ note: 'Volno od března' });
 const backupFile = createBackupFile({ savedItems: [savedItem] });
 
-async function pickFile(pickedFile: PickedFile | undefined, options?: Parameters<typeof renderApp>[0]) {
+async function pickFile(pickedFile: PickedFile | undefined, options?: RenderAppOptions) {
   const app = await renderApp({
     ...options,
     device: createFakeDevice({ pickedFile }),
@@ -32,7 +32,7 @@ test.each<[string, PickedFile]>([
   ['Záloha je z novější verze Opory', createPickedFile('{"format":"opora-backup","version":2}')],
   ['Soubor je příliš velký', { ...backupFile, sizeInBytes: 20_000_001 }],
   ['Soubor se nepodařilo otevřít', { ...backupFile, readText: () => Promise.reject(new Error('EIO')) }],
-])('refuses a file with "%s"', async (name, file) => {
+])('rejects a file with "%s"', async (name, file) => {
   await pickFile(file);
 
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();

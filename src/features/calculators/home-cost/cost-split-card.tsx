@@ -1,10 +1,8 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CostSplit } from '@/domain/calculators/home-cost';
-import type { CountryCode } from '@/domain/country';
 import { useSettings } from '@/hooks/use-user-data';
 import type { ColorName } from '@/ui/colors';
 import { RowGroup } from '@/ui/row-group';
@@ -13,7 +11,7 @@ import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
 import { BreakdownRow } from '../breakdown';
-import { formatCents, type Summary } from '../format-estimate';
+import { formatCents } from '../format-estimate';
 
 const PARTS = ['payment', 'remainingIncome', 'uncoveredAmount'] as const;
 type Part = (typeof PARTS)[number];
@@ -23,16 +21,6 @@ const PART_COLORS: Record<Part, ColorName> = {
   remainingIncome: 'inputBorder',
   uncoveredAmount: 'saved',
 };
-
-export function formatCostSummary(t: TFunction, split: CostSplit, countryCode: CountryCode): Summary {
-  const balancePart = split.uncoveredAmount > 0 ? 'uncoveredAmount' : 'remainingIncome';
-  return {
-    label: t('calculators.homeCost.summary', { amount: formatCents(split.payment, countryCode) }),
-    value: t(`calculators.homeCost.balance.${balancePart}`, {
-      amount: formatCents(split[balancePart], countryCode),
-    }),
-  };
-}
 
 /** The bar chart, with rows as its legend. `children` are further rows. */
 export function CostSplitCard({ split, children }: { split: CostSplit; children: ReactNode }): ReactNode {
