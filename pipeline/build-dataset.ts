@@ -73,8 +73,9 @@ function assertUniqueIds(sources: LoadedSource[]): void {
   for (const { filePath, providers } of sources) {
     for (const { id } of providers) {
       const otherFilePath = filePathsById.get(id);
-      if (otherFilePath)
+      if (otherFilePath) {
         throw new InputError(`Duplicate provider id "${id}" in ${otherFilePath} and ${filePath}.`);
+      }
       filePathsById.set(id, filePath);
     }
   }

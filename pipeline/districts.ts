@@ -63,8 +63,9 @@ function parseDistrict(row: DistrictRow): District {
   }
   const name = normalizeText(row.getCell('name'));
   const regionName = normalizeText(row.getCell('region_name'));
-  if (!name || !regionName)
+  if (!name || !regionName) {
     throw new InputError(`${row.getLocation(name ? 'region_name' : 'name')} is empty.`);
+  }
 
   return { id, countryCode, name, regionName, neighbourIds: splitList(row.getCell('neighbour_ids')) };
 }

@@ -12,8 +12,9 @@ export function findRegistryDirectory(projectDirectory = PROJECT_DIRECTORY): str
   if (process.env.REGISTRY_DIRECTORY) return path.resolve(process.env.REGISTRY_DIRECTORY);
 
   const ownDirectory = path.join(projectDirectory, 'registries');
-  if (COUNTRY_CODES.every((code) => hasDownloads(getCountryDirectory(ownDirectory, code))))
+  if (COUNTRY_CODES.every((code) => hasDownloads(getCountryDirectory(ownDirectory, code)))) {
     return ownDirectory;
+  }
 
   const sharedDirectory = path.join(projectDirectory, '..', 'shared', 'registries');
   return fs.existsSync(sharedDirectory) ? sharedDirectory : null;

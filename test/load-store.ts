@@ -23,7 +23,7 @@ export async function loadStore(
 ): Promise<LoadedStore> {
   const { getState } = createUserDataStore({ storage, device });
   const { actions } = getState();
-  await actions.load();
+  await actions.loadUserData();
 
   async function reloadState(): Promise<UserDataState> {
     await flushPromises();

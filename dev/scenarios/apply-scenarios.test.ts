@@ -20,7 +20,7 @@ function createDependencies(scenarios: string): Dependencies {
 
 async function loadState(scenarios: string) {
   const store = createUserDataStore(createDependencies(scenarios));
-  await store.getState().actions.load();
+  await store.getState().actions.loadUserData();
   return store.getState();
 }
 

@@ -39,8 +39,9 @@ function createScenarioStorage(
   };
   const entries: Record<string, string> = {};
   if (names.includes('corrupt-storage')) entries[getSavedItemKey('truncated')] = '{"version":1,"data":{"prov';
-  if (names.includes('newer-version'))
+  if (names.includes('newer-version')) {
     entries[KEPT_RESULT_KEY] = JSON.stringify({ version: STORAGE_VERSION + 1 });
+  }
 
   return createFakeStorage({
     userData: { settings, ...(names.includes('shortlist') && createShortlist(dataset, countryCode)) },

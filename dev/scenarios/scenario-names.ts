@@ -22,8 +22,9 @@ export function parseScenarioNames(text: string): ScenarioName[] {
     .filter((value) => value !== '')
     .map((value) => {
       const scenarioName = SCENARIO_NAMES.find((name) => name === value);
-      if (!scenarioName)
+      if (!scenarioName) {
         throw new Error(`Unknown scenario "${value}". Expected: ${SCENARIO_NAMES.join(', ')}.`);
+      }
       return scenarioName;
     });
 }

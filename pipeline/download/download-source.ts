@@ -52,8 +52,9 @@ export async function downloadSource(
       sourceId: source.id,
       dataDate,
     });
-    if (providers.length === 0)
+    if (providers.length === 0) {
       throw new InputError(`${download.url}: the file has no provider of any help type.`);
+    }
 
     for (const fileName of Object.keys(dates)) {
       fs.renameSync(path.join(stagingDirectory, fileName), path.join(downloadDirectory, fileName));

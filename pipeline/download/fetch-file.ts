@@ -54,8 +54,9 @@ export async function fetchFile(
     });
     return toIsoDate(new Date(Date.parse(String(headers['last-modified'])) || Date.now()));
   } catch (error) {
-    if (controller.signal.aborted)
+    if (controller.signal.aborted) {
       throw new InputError(`${url}: timeout: no data for ${timeoutMs / 1000} s.`);
+    }
     if (error instanceof InputError) throw new InputError(`${url}: ${error.message}`);
     throw new InputError(`${url}: the transfer failed: ${getErrorMessage(error)}.`);
   } finally {

@@ -28,8 +28,9 @@ export function readCsvTable<Column extends string>(
   const table = createTable(filePath, cellRows, layout);
 
   const [error] = errors;
-  if (error)
+  if (error) {
     throw new InputError(`${filePath}, row ${headerIndex + (error.row ?? 0) + 1}: ${error.message}.`);
+  }
   if (!text.endsWith('\n')) assertCompleteLastRow(filePath, cellRows);
   return table;
 }

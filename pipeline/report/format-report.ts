@@ -84,8 +84,9 @@ function formatEmptyDistricts({ districts }: Directory): string[] {
       .filter((name) => !emptyDistrictNames.includes(name));
     if (emptyDistrictNames.length === 0) return [];
     if (coveredDistrictNames.length === 0) return [`${helpType}: all`];
-    if (coveredDistrictNames.length < emptyDistrictNames.length)
+    if (coveredDistrictNames.length < emptyDistrictNames.length) {
       return [`${helpType}: all except ${coveredDistrictNames.join(', ')}`];
+    }
     return [`${helpType}: ${emptyDistrictNames.join(', ')}`];
   });
 }

@@ -20,9 +20,10 @@ export function ContactButton({ provider }: { provider: Provider }): ReactNode {
   const registryUrl = getRegistryUrl(provider.countryCode, provider.types[0]);
 
   if (phone) return <CallButton phone={phone} />;
-  if (web)
+  if (web) {
     return <Button icon={GlobeIcon} label={t('provider.actions.findContact')} onPress={() => openWeb(web)} />;
-  if (email)
+  }
+  if (email) {
     return (
       <Button
         icon={EnvelopeSimpleIcon}
@@ -30,7 +31,8 @@ export function ContactButton({ provider }: { provider: Provider }): ReactNode {
         onPress={() => sendEmail(email)}
       />
     );
-  if (registryUrl)
+  }
+  if (registryUrl) {
     return (
       <Button
         icon={GlobeIcon}
@@ -38,6 +40,7 @@ export function ContactButton({ provider }: { provider: Provider }): ReactNode {
         onPress={() => openWeb(registryUrl)}
       />
     );
+  }
   return (
     <Button
       icon={MapTrifoldIcon}

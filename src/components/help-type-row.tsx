@@ -33,12 +33,14 @@ export function HelpTypeRow({ helpType, title, subtitle }: HelpTypeRowProps): Re
 
 function formatLocalCount(t: TFunction, district: DistrictSummary, helpType: HelpType): string {
   const localCount = district.providerCounts[helpType];
-  if (localCount > 0)
+  if (localCount > 0) {
     return t('common.localCount', { providers: formatProviderCount(t, helpType, localCount) });
+  }
 
   const nearbyCount = district.nearbyCounts[helpType];
-  if (nearbyCount > 0)
+  if (nearbyCount > 0) {
     return t('common.nearbyCount', { providers: formatProviderCount(t, helpType, nearbyCount) });
+  }
 
   return t('common.noLocalProviders');
 }

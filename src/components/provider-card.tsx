@@ -90,8 +90,9 @@ function listTags(t: TFunction, { provider, isRegistryIdShown }: Listing): strin
 
   const tags: string[] = isHome ? [] : provider.serviceForms.map((form) => t(`directory.filters.${form}`));
   if (capacity !== null) tags.push(t('provider.bedCount', { count: capacity }));
-  if (registryId !== null && (isHome || isRegistryIdShown))
+  if (registryId !== null && (isHome || isRegistryIdShown)) {
     tags.push(t('provider.registryId', { registryId }));
+  }
   if (provider.phones.length === 0) tags.push(t('provider.noPhoneTag'));
   return tags;
 }

@@ -31,8 +31,9 @@ function findProviderInDistrict(
   districtId: string | undefined,
 ): Provider | undefined {
   // districtId can come from a deep link, so inherited keys such as "constructor" must not match.
-  if (districtId === undefined || !Object.hasOwn(directory.listingsByDistrictId, districtId))
+  if (districtId === undefined || !Object.hasOwn(directory.listingsByDistrictId, districtId)) {
     return undefined;
+  }
   return directory.listingsByDistrictId[districtId]?.find(({ provider }) => provider.id === providerId)
     ?.provider;
 }

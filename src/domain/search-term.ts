@@ -29,8 +29,9 @@ export function getWordRank(word: string, term: SearchTerm): MatchRank {
   if (!word.startsWith(term.commonPrefix)) return MATCH_RANK.none;
 
   const rank = getTermRank(word, term.text);
-  if (rank === MATCH_RANK.exact || (term.stem !== null && getWordStem(word) === term.stem))
+  if (rank === MATCH_RANK.exact || (term.stem !== null && getWordStem(word) === term.stem)) {
     return MATCH_RANK.exact;
+  }
   return rank === MATCH_RANK.wordPrefix && term.isPrefixAllowed ? rank : MATCH_RANK.none;
 }
 

@@ -18,7 +18,7 @@ export function AppProviders({ dependencies, children }: AppProvidersProps): Rea
   const [store] = useState(() => createUserDataStore(dependencies));
 
   useEffect(() => {
-    void store.getState().actions.load();
+    void store.getState().actions.loadUserData();
   }, [store]);
 
   return (

@@ -14,7 +14,7 @@ const AMBULANCE_PHONE = '155';
 
 export function StorageUnavailableScreen({ cause }: { cause: 'read_failed' | 'newer_version' }): ReactNode {
   const { t } = useTranslation();
-  const { load } = useUserDataActions();
+  const { loadUserData } = useUserDataActions();
   const { callPhone } = useExternalActions();
 
   return (
@@ -26,7 +26,7 @@ export function StorageUnavailableScreen({ cause }: { cause: 'read_failed' | 'ne
         title={t(`shell.${cause}.title`)}
         message={t(`shell.${cause}.message`)}
       >
-        {cause === 'read_failed' && <Button label={t('common.retry')} onPress={load} />}
+        {cause === 'read_failed' && <Button label={t('common.retry')} onPress={loadUserData} />}
         <Button
           variant="urgent"
           icon={PhoneIcon}

@@ -28,7 +28,7 @@ export type SavedItemActions = {
 /** Actions that change user data do nothing unless `loadStatus` is `ready`. No action throws or rejects. */
 export type UserDataActions = SavedItemActions & {
   /** Also retries a failed read. */
-  load: () => Promise<void>;
+  loadUserData: () => Promise<void>;
   retryWrite: () => Promise<void>;
   dismissCorruptionNotice: () => void;
   updateSettings: (changes: Partial<Settings>) => void;

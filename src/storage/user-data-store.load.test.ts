@@ -35,7 +35,7 @@ test('ignores an edit made before loading ends', async () => {
   const store = createUserDataStore({ storage: createFakeStorage({ userData }), device: createFakeDevice() });
   const { actions } = store.getState();
 
-  const loading = actions.load();
+  const loading = actions.loadUserData();
   actions.saveProvider(provider);
   await loading;
 
@@ -46,7 +46,7 @@ test('keeps an unwritten note when load is called again', async () => {
   const { actions, getState } = await loadStore(createFakeStorage({ userData, isWriteFailing: true }));
   actions.setNote(provider, 'Volno od dubna');
 
-  await actions.load();
+  await actions.loadUserData();
 
   expect(getState().savedItems.get('cz-1')?.note).toBe('Volno od dubna');
 });
@@ -178,7 +178,7 @@ test('loads the notes when a failed read is retried', async () => {
   jest.spyOn(storage, 'multiGet').mockRejectedValueOnce(new Error('Database locked'));
   const { actions, getState } = await loadStore(storage);
 
-  await actions.load();
+  await actions.loadUserData();
 
   expect(getState().savedItems.get('cz-1')?.note).toBe('Volno od března');
 });

@@ -54,7 +54,7 @@ export function createUserDataStore({ storage, device }: StoreDependencies): Use
     void writeQueue.enqueueKeys(keys);
   }
 
-  async function loadUserData(): Promise<void> {
+  async function readUserData(): Promise<void> {
     if (getState().loadStatus === 'ready') return;
 
     store.setState({ loadStatus: 'loading' });
@@ -83,8 +83,8 @@ export function createUserDataStore({ storage, device }: StoreDependencies): Use
 
   const actions: UserDataActions = {
     ...createSavedItemActions({ getState, getCurrentTime: device.getCurrentTime, commitChanges }, removals),
-    load() {
-      activeLoad ??= loadUserData().finally(() => (activeLoad = null));
+    loadUserData() {
+      activeLoad ??= readUserData().finally(() => (activeLoad = null));
       return activeLoad;
     },
     deleteAllData() {

@@ -47,8 +47,9 @@ export function createServiceLocator(
   return (location, isInHome) => {
     const { district, town, address } = location;
     const territory = getTerritory(location, isInHome);
-    if (!territory)
+    if (!territory) {
       return { ...parseAddress(address, town), town, district: district || findTownDistrictId(town) };
+    }
 
     const districtIds = splitList(territory).flatMap((areaName) => findAreaDistrictIds(areaName, district));
     return {

@@ -56,8 +56,9 @@ function readSite(node: JsonNode, { municipalitiesById, districtIdsByMpsvId }: S
 
   const municipalityId = readText('obec', 'id');
   const municipality = municipalitiesById.get(municipalityId);
-  if (municipalityId && !municipality)
+  if (municipalityId && !municipality) {
     addressNode.reportValue(municipalityId, 'not a municipality of obce.json');
+  }
   const houseNumber = [readText('cisloDomovni'), readText('cisloOrientacni')].filter(Boolean).join('/');
   return {
     name: node.getMember('nazev').parseOptional(TextSchema),

@@ -55,8 +55,9 @@ function matchPhrase(words: string[], queryTerms: SearchTerm[]): Omit<PhraseMatc
   );
   const wordRanks = words.map((word) => Math.max(...terms.map((term) => getWordRank(word, term))));
   const phraseRank = terms.length < words.length ? MATCH_RANK.none : Math.min(...wordRanks);
-  if (phraseRank === MATCH_RANK.exact)
+  if (phraseRank === MATCH_RANK.exact) {
     return { terms, isComplete: true, isLiteral: terms.every((term) => words.includes(term.text)) };
+  }
 
   const typedLength = terms.reduce((sum, term) => sum + term.text.length, 0);
   const isPartlyTyped = phraseRank !== MATCH_RANK.none || terms.length === queryTerms.length;

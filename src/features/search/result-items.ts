@@ -21,8 +21,9 @@ export function buildResultItems(groups: ResultGroup[], expandedGroupIds: GroupI
     const heading: ResultItem = { kind: 'heading', key: groupId, groupId };
     const resultCount = countResults(group);
     // A button in place of a single row would save no space.
-    if (expandedGroupIds.includes(groupId) || resultCount <= COLLAPSED_ROW_COUNT + 1)
+    if (expandedGroupIds.includes(groupId) || resultCount <= COLLAPSED_ROW_COUNT + 1) {
       return [heading, ...buildRowItems(group, resultCount)];
+    }
 
     return [
       heading,

@@ -82,10 +82,11 @@ export function SearchScreen(): ReactNode {
 function getNotice(t: TFunction, results: SearchResults): { title?: string; message: string } | null {
   const { groups, hasFullMatch, suggestedQuery: query } = results;
   if (groups.length === 0) return { title: t('search.noMatch.title'), message: t('search.noMatch.message') };
-  if (query !== null)
+  if (query !== null) {
     return {
       title: t('search.suggestion.title', { query }),
       message: t('search.suggestion.message', { query }),
     };
+  }
   return hasFullMatch ? null : { message: t('search.partialMatch') };
 }

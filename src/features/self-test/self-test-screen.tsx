@@ -20,8 +20,9 @@ export function SelfTestScreen(): ReactNode {
     setStepIndex(stepIndex - 1);
   }
 
-  if (!question)
+  if (!question) {
     return <ResultStep result={evaluateSelfTest(questions, answers)} onBack={showPreviousStep} />;
+  }
 
   return (
     <>

@@ -43,8 +43,9 @@ export function SlovakHomeCostCalculator(): ReactNode {
 
   function formatSummary(): Summary {
     if (estimate) return formatCostSummary(t, estimate, 'SK');
-    if (isMarried)
+    if (isMarried) {
       return { label: t('calculators.estimate'), value: t('calculators.slovakHomeCost.askProvider') };
+    }
     return formatPendingSummary(t, price.isInvalid || income.isInvalid);
   }
 

@@ -22,8 +22,9 @@ export function loadProviderItems(
   for (const district of districts) {
     for (const listing of getListings(directory, district.id, helpType)) {
       const key = listing.provider.id;
-      if (!itemsByProviderId.has(key))
+      if (!itemsByProviderId.has(key)) {
         itemsByProviderId.set(key, { kind: 'provider', key, listing, district });
+      }
     }
   }
   return Array.from(itemsByProviderId.values());

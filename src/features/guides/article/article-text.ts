@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { Article, ArticleBlock, ChecklistItem, LinkTarget, TextSpan } from '@/domain/article';
+import {
+  joinSpans,
+  type Article,
+  type ArticleBlock,
+  type ChecklistItem,
+  type LinkTarget,
+} from '@/domain/article';
 import type { Helpline } from '@/domain/helpline';
 import { formatDate } from '@/i18n/format-date';
 import { formatPhone, formatSpokenPhone } from '@/i18n/format-phone';
@@ -78,8 +84,4 @@ export function findLinkedHelpline(target: LinkTarget, helplines: Helpline[]): H
 function formatChecklistItem({ text, detail }: ChecklistItem): string {
   if (detail === null) return text;
   return /[.?!:]$/.test(text) ? `${text} ${detail}` : `${text}. ${detail}`;
-}
-
-export function joinSpans(spans: TextSpan[]): string {
-  return spans.map(({ text }) => text).join('');
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { TextSpan } from '@/domain/article';
+import { joinSpans, type TextSpan } from '@/domain/article';
 import { COUNTRY_LOCALES } from '@/domain/country';
 import { useSettings } from '@/hooks/use-user-data';
 import { Card } from '@/ui/card';
@@ -14,7 +14,7 @@ import { calculateFittingFontSize } from '@/ui/text-fit';
 import { useTheme } from '@/ui/theme';
 import { SIZE, SPACING } from '@/ui/tokens';
 
-import { formatListMarker, joinSpans } from './article-text';
+import { formatListMarker } from './article-text';
 
 const CALLOUT_APPEARANCE = {
   tip: { icon: LightbulbIcon, color: 'primary' },

@@ -45,7 +45,8 @@ function NextStepButton({ isFirstRun }: { isFirstRun: boolean }): ReactNode {
   const hasSavedItems = useUserData((state) => state.savedItems.size > 0);
   const { resetToStart } = useScreenNavigation();
 
-  if (hasSavedItems && !isFirstRun)
+  if (hasSavedItems && !isFirstRun) {
     return <Button label={t('settings.backup.showSaved')} onPress={() => router.dismissTo(ROUTES.saved)} />;
+  }
   return <Button label={t('settings.backup.continue')} onPress={resetToStart} />;
 }

@@ -36,12 +36,15 @@ export function ImportPreview({ backup, isFirstRun, onConfirm, onCancel }: Impor
   if (!preview.hasChanges) return <ImportOutcome hasChanges={false} isFirstRun={isFirstRun} />;
 
   const otherChanges: string[] = [];
-  if (preview.addedCheckedItemCount > 0)
+  if (preview.addedCheckedItemCount > 0) {
     otherChanges.push(t('settings.backup.preview.checkedItems', { count: preview.addedCheckedItemCount }));
-  if (preview.isKeptResultImported)
+  }
+  if (preview.isKeptResultImported) {
     otherChanges.push(t(`settings.backup.preview.${userData.keptResult ? 'newerKeptResult' : 'keptResult'}`));
-  if (!userData.settings.onboarded && backup.settings.onboarded)
+  }
+  if (!userData.settings.onboarded && backup.settings.onboarded) {
     otherChanges.push(t('settings.backup.preview.settings'));
+  }
 
   return (
     <Screen
