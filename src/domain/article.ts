@@ -8,6 +8,7 @@ export type ArticleTopic = (typeof ARTICLE_TOPICS)[number];
 export const REQUIRED_ARTICLE_IDS = [
   'first-steps',
   'hospital-discharge',
+  'preparing-the-home',
   'when-you-cannot-go-on',
   'dying-at-home',
   'benefits-overview',

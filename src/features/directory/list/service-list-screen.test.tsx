@@ -103,6 +103,14 @@ describe('incomplete coverage', () => {
     expect(device.openedUrls).toEqual(['https://nrpzs.uzis.cz']);
   });
 
+  test('an empty hospice list links to the guide on dying at home', async () => {
+    const { user } = await renderApp({ source, initialUrl: '/services/home_hospice' });
+
+    await user.press(screen.getByRole('button', { name: /^Závěr života doma/ }));
+
+    expect(screen.getByRole('heading', { name: 'Závěr života doma' })).toBeOnTheScreen();
+  });
+
   test('a list with providers says that there may be more', async () => {
     await renderApp({ source, providers: [createProvider()], initialUrl });
 
