@@ -41,6 +41,14 @@ describe('a failed read', () => {
     expect(await screen.findByRole('heading', { name: 'Kolín' })).toBeOnTheScreen();
   });
 
+  test('can be explained in Slovak', async () => {
+    const { user } = await launchWithFailingRead();
+
+    await user.press(screen.getByRole('button', { name: 'Slovenčina' }));
+
+    expect(screen.getByRole('button', { name: 'Skúsiť znova' })).toBeOnTheScreen();
+  });
+
   test('still lets the user call an ambulance', async () => {
     const { user, device } = await launchWithFailingRead();
 

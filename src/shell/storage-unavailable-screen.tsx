@@ -1,10 +1,11 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { useExternalActions } from '@/hooks/use-external-actions';
 import { useUserDataActions } from '@/hooks/use-user-data';
+import { I18N_INSTANCES } from '@/i18n/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen/screen';
@@ -13,7 +14,10 @@ import { Screen } from '@/ui/screen/screen';
 const AMBULANCE_PHONE = '155';
 
 export function StorageUnavailableScreen({ cause }: { cause: 'read_failed' | 'newer_version' }): ReactNode {
-  const { t } = useTranslation();
+  // The stored language is unknown, so the screen offers both.
+  const [language, setLanguage] = useState(DEFAULT_SETTINGS.uiLanguage);
+  const otherLanguage = language === 'cs' ? 'sk' : 'cs';
+  const { t } = I18N_INSTANCES[language];
   const { loadUserData } = useUserDataActions();
   const { callPhone } = useExternalActions();
 
@@ -33,6 +37,11 @@ export function StorageUnavailableScreen({ cause }: { cause: 'read_failed' | 'ne
           iconWeight="fill"
           label={t('shell.callAmbulance', { phone: AMBULANCE_PHONE })}
           onPress={() => callPhone(AMBULANCE_PHONE)}
+        />
+        <Button
+          variant="text"
+          label={I18N_INSTANCES[otherLanguage].t('settings.languageName')}
+          onPress={() => setLanguage(otherLanguage)}
         />
       </EmptyState>
     </Screen>

@@ -11,7 +11,7 @@ async function answerQuestions({ app, t }: StateContext, answer: 'yes' | 'no', c
 }
 
 export const SELF_TEST_STATES: ScreenState[] = [
-  { name: 'self-test', path, expectedText: 'selfTest.introduction' },
+  { name: 'self-test', path, expectedText: 'selfTest.answers.partly' },
   {
     name: 'self-test-exit-confirmation',
     path: '/guides',
