@@ -4,14 +4,15 @@ import type { AppPage } from './app-page';
 import { waitForStableLayout } from './viewport';
 
 const SCROLL_STEP_HEIGHT = 400;
+const SCROLL_STEP_TIMEOUT_MS = 1000;
 
-/** A virtualised list renders a row only near the viewport. */
+/** Scrolls until the row is in the viewport. During a fast scroll, FlashList also mounts distant rows briefly. */
 export async function scrollToRow(app: AppPage, label: string): Promise<void> {
   await app.page.mouse.move(0, SCROLL_STEP_HEIGHT);
   await expect(async () => {
     await app.page.mouse.wheel(0, SCROLL_STEP_HEIGHT);
     await waitForStableLayout(app.page);
-    expect(await app.getButton(label).count()).toBeGreaterThan(0);
+    await expect(app.getButton(label)).toBeInViewport({ ratio: 1, timeout: SCROLL_STEP_TIMEOUT_MS });
   }).toPass({ intervals: [0] });
 }
 
