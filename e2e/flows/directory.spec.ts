@@ -53,6 +53,8 @@ test('keeps the district after a restart', async ({ app, page }) => {
 test.describe('offline after the first load', () => {
   test.beforeEach(async ({ app, context }) => {
     await app.openPath('/');
+    // The browser requests the favicon after the app has rendered.
+    await app.page.waitForLoadState('networkidle');
     await context.setOffline(true);
     await app.tapButton('Slovensko');
     await selectLocation(app, 'Prešov');
