@@ -26,7 +26,7 @@ export const test = baseTest.extend<Fixtures>({
     async ({ page, expectedErrorText }, provide) => {
       const errorTexts: string[] = [];
       page.on('console', (message) => {
-        if (message.type() === 'error') errorTexts.push(message.text());
+        if (message.type() === 'error') errorTexts.push(`${message.text()} (${message.location().url})`);
       });
       page.on('pageerror', (error) => errorTexts.push(error.stack || error.message));
 
