@@ -37,7 +37,7 @@ export function createEmptySavedItem(provider: Provider, savedAt: string): Saved
 }
 
 /** Returns the district in which to look the provider up, so that the saved site comes first again. */
-export function getSavedDistrictId(item: SavedItem): string | undefined {
+function getSavedDistrictId(item: SavedItem): string | undefined {
   return item.provider.sites[0]?.districtId;
 }
 

@@ -30,7 +30,7 @@ export function getProviderListRoute(helpType: HelpType, area: ListArea = {}): H
 }
 
 /** `districtId` selects the site that is shown first. */
-export type ProviderParams = { providerId: string; districtId?: string };
+type ProviderParams = { providerId: string; districtId?: string };
 
 export function getProviderRoute(params: ProviderParams): Href {
   return { pathname: '/provider/[providerId]', params };
@@ -45,7 +45,7 @@ export function getTrackingRoute(provider: Provider): Href {
 }
 
 /** `districtId` makes the next screen lead with the same site. */
-function getProviderParams({ id, sites }: Provider): { providerId: string; districtId?: string } {
+export function getProviderParams({ id, sites }: Provider): ProviderParams {
   return { providerId: id, districtId: sites[0]?.districtId };
 }
 

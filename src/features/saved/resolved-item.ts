@@ -1,7 +1,6 @@
 import type { ResolvedProvider } from '@/dataset/saved-providers';
 import { HELP_TYPES, type HelpType } from '@/domain/help-type';
-import { getSavedDistrictId, type SavedItem } from '@/domain/saved-item';
-import type { ProviderParams } from '@/navigation/routes';
+import { type SavedItem } from '@/domain/saved-item';
 
 /** A saved item whose `provider` is the current record, unless `isDelisted` is true. */
 export type ResolvedItem = SavedItem & ResolvedProvider;
@@ -12,8 +11,4 @@ export function groupByHelpType(items: ResolvedItem[]): { helpType: HelpType; it
     helpType,
     items: items.filter((item) => item.provider.types[0] === helpType),
   })).filter((group) => group.items.length > 0);
-}
-
-export function getProviderParams(item: SavedItem): ProviderParams {
-  return { providerId: item.providerId, districtId: getSavedDistrictId(item) };
 }

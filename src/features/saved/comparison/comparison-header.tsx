@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getProviderRoute } from '@/navigation/routes';
+import { getProviderParams, getProviderRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
@@ -9,7 +9,7 @@ import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { getProviderParams, type ResolvedItem } from '../resolved-item';
+import type { ResolvedItem } from '../resolved-item';
 import { COLUMN_GAP, TABLE_PADDING } from './column-layout';
 import { ColumnMarker } from './column-marker';
 
@@ -28,7 +28,7 @@ export function ComparisonHeader({ items, hasColumns }: ComparisonHeaderProps): 
         <Touchable
           key={item.providerId}
           label={`${item.provider.name}, ${item.provider.town}`}
-          onPress={() => openRoute(getProviderRoute(getProviderParams(item)))}
+          onPress={() => openRoute(getProviderRoute(getProviderParams(item.provider)))}
           style={hasColumns || isNarrow ? styles.column : styles.row}
         >
           <ColumnMarker index={index} />

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { CallIconButton } from '@/components/call-button';
 import { SaveButton } from '@/components/save-button';
-import { getProviderRoute, getTrackingRoute } from '@/navigation/routes';
+import { getProviderParams, getProviderRoute, getTrackingRoute } from '@/navigation/routes';
 import { useScreenNavigation } from '@/navigation/use-screen-navigation';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -17,7 +17,7 @@ import { RADIUS, SIZE, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { DelistedNotice } from '../delisted-notice';
-import { getProviderParams, type ResolvedItem } from '../resolved-item';
+import type { ResolvedItem } from '../resolved-item';
 import { RemovableRow } from './removable-row';
 import { TrackingTags } from './tracking-tags';
 
@@ -28,7 +28,7 @@ export const SavedCard = memo(function SavedCard({ item }: { item: ResolvedItem 
   const { openRoute } = useScreenNavigation();
   const { provider, note } = item;
   const [phone] = provider.phones;
-  const params = getProviderParams(item);
+  const params = getProviderParams(item.provider);
   const isSwipedRef = useRef(false);
 
   // A swipe with a mouse ends in a press.
